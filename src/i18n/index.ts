@@ -1,0 +1,2 @@
+export * from './format';
+export { translate, type TranslationKey } from './translate';
