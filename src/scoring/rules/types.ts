@@ -1,0 +1,36 @@
+export type Side = 'home' | 'away';
+
+export type SetScore = Record<Side, number>;
+
+export interface MatchRules {
+  bestOf: number;
+  setPoints: number;
+  decidingSetPoints: number;
+  timeoutsPerSet: number;
+  timeoutSeconds: number;
+}
+
+export type PointEventType =
+  `point_${Side}` | `timeout_${Side}` | `first_serve_${Side}` | 'set_end' | 'undo';
+
+export interface PointEvent {
+  id: string;
+  seq: number;
+  type: PointEventType;
+  targetSeq?: number;
+  deviceTime: string;
+}
+
+export type MatchPhase = 'in_play' | 'set_won' | 'match_over';
+
+/** An immutable position in a match. `origin` links to the previous one, which undo returns to. */
+export interface MatchState {
+  phase: MatchPhase;
+  /** The sets before the current one. The last set stays current once the match is over. */
+  previousSets: readonly SetScore[];
+  currentSet: SetScore;
+  firstServingSide: Side;
+  servingSide: Side;
+  remainingTimeouts: Record<Side, number>;
+  origin: { event: PointEvent; state: MatchState } | null;
+}
