@@ -1,0 +1,1 @@
+DROP TABLE tournament_invitees, tournament_courts, tournaments, courts, facilities;

@@ -1,0 +1,2 @@
+DROP TABLE enrolment_players, enrolments;
+DROP FUNCTION update_confirmed_count;

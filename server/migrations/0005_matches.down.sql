@@ -1,0 +1,1 @@
+DROP TABLE result_decisions, rejected_logs, point_events, matches, pool_teams, pools;
