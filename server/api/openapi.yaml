@@ -1944,11 +1944,12 @@ components:
       description: >-
         events and match.snapshot are read together. isBoundElsewhere is true when a device other
         than deviceId is bound.
-      required: [match, events, isBoundElsewhere]
+      required: [match, events, isBoundElsewhere, isTournamentCancelled]
       properties:
         match: { $ref: '#/components/schemas/Match' }
         events: { type: array, items: { $ref: '#/components/schemas/PointEvent' } }
         isBoundElsewhere: { type: boolean }
+        isTournamentCancelled: { type: boolean }
     RejectedLogInput:
       type: object
       required: [events]
