@@ -192,7 +192,7 @@ paths:
     get:
       operationId: getNearestCity
       tags: [places]
-      description: The city that names a position.
+      description: The city that names a position, or 404 if none is within 100 km.
       parameters:
         - name: lat
           in: query
@@ -253,7 +253,7 @@ paths:
     get:
       operationId: discoverTournaments
       tags: [tournaments]
-      description: Public open or running tournaments that have not ended, within radius kilometres, soonest first.
+      description: Public open or running tournaments that have not ended, within radius kilometres, soonest and then nearest first.
       parameters:
         - name: lat
           in: query
@@ -1353,10 +1353,11 @@ components:
     # Places
     City:
       type: object
-      required: [name, countryCode, lat, lng]
+      required: [name, country, countryCode, lat, lng]
       properties:
         name: { type: string }
         region: { type: string }
+        country: { type: string }
         countryCode: { type: string }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }

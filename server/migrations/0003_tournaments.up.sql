@@ -1,3 +1,18 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- Haversine distance. The radius equals geo.EarthRadiusKm.
+CREATE FUNCTION compute_distance_km(lat1 float8, lng1 float8, lat2 float8, lng2 float8)
+RETURNS float8 LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN 2 * 6371 * asin(sqrt(least(1,
+    (1 - cos(radians(lat2 - lat1))) / 2
+    + cos(radians(lat1)) * cos(radians(lat2)) * (1 - cos(radians(lng2 - lng1))) / 2
+)));
+
+-- A point on the unit sphere. Chord length orders points as great-circle distance does, and GiST can index it.
+CREATE FUNCTION to_unit_vector(lat float8, lng float8) RETURNS cube LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
 CREATE TABLE facilities (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     name text NOT NULL,
@@ -12,6 +27,8 @@ CREATE TABLE facilities (
     created_by uuid REFERENCES users ON DELETE SET NULL
 );
 CREATE INDEX ON facilities (created_by);
+CREATE INDEX facilities_search_text ON facilities USING gin (search_text gin_trgm_ops);
+CREATE INDEX facilities_position ON facilities USING gist (to_unit_vector(lat, lng));
 
 CREATE TABLE courts (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -63,6 +80,10 @@ CREATE TABLE tournaments (
     CONSTRAINT tournaments_roster_ordered CHECK (1 <= roster_min AND roster_min <= roster_max),
     CONSTRAINT tournaments_within_capacity CHECK (confirmed_count BETWEEN 0 AND capacity)
 );
+-- Covers every column that Discover filters or sorts by, so a search reads only one page of rows from the table.
+CREATE INDEX tournaments_discover ON tournaments (lat, lng, ends_at)
+INCLUDE (id, start_date, status, discipline, age_category, min_women_on_court, capacity, confirmed_count)
+WHERE visibility = 'public' AND status IN ('open', 'running');
 
 CREATE TABLE tournament_courts (
     tournament_id uuid NOT NULL REFERENCES tournaments ON DELETE CASCADE,
