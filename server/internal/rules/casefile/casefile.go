@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io/fs"
 	"reflect"
+	"slices"
 )
 
 // Result is the outcome of one case.
@@ -35,7 +36,8 @@ func (header caseHeader) getID() string { return header.ID }
 func RunDirectory(directory fs.FS) ([]Result, error) {
 	eventResults, eventErr := runFile[eventLogCase](directory, "event-logs.json")
 	rallyResults, rallyErr := runFile[rallyLogCase](directory, "rally-logs.json")
-	return append(eventResults, rallyResults...), errors.Join(eventErr, rallyErr)
+	poolResults, poolErr := runFile[poolTableCase](directory, "pool-tables.json")
+	return slices.Concat(eventResults, rallyResults, poolResults), errors.Join(eventErr, rallyErr, poolErr)
 }
 
 func runFile[Case testCase](directory fs.FS, fileName string) ([]Result, error) {
