@@ -105,3 +105,12 @@ export function formatScore(score: { home: number; away: number }): string {
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function getMonthNames(): string[] {
+  return moment.months();
+}
+
+/** Returns the short weekday names, Monday first. */
+export function getWeekdayNames(): string[] {
+  return [1, 2, 3, 4, 5, 6, 0].map((day) => moment.weekdaysShort(day));
+}

@@ -36,7 +36,7 @@ export const commonStrings = {
     chooseLastDay: 'Tap the last day, or keep it to one day.',
     chooseFirstDay: 'Tap the first day.',
     chooseYear: 'Choose the year',
-    chooseMonth: 'Choose the month',
+    chooseMonth: 'Choose the month in %{year}',
     jumpToYear: '%{month}, change year and month',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',

@@ -1,0 +1,47 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isNetworkError, translate } from '@/i18n';
+import { radii, spacing, toneColors } from '@/theme';
+
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
+
+type ConnectionBannerProps = {
+  /** The error of the last refetch of the cached content below the banner. */
+  error?: unknown;
+  /** Shows the banner with this text, whatever the connection state. */
+  message?: string;
+};
+
+/** Renders nothing while the device is online and neither `error` nor `message` is set. */
+export function ConnectionBanner({ error, message }: ConnectionBannerProps) {
+  const isOnline = useIsOnline();
+  if (isOnline && !error && !message) return null;
+
+  const isOffline = !isOnline || isNetworkError(error);
+  return (
+    <Row role="status" aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={18} color="warning" />
+      <Text variant="captionStrong" color="warning" style={styles.message}>
+        {message ?? translate(isOffline ? 'common.offlineBanner' : 'common.refreshFailedBanner')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.inner,
+    backgroundColor: toneColors.warning.background,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { translate } from '@/i18n';
+import { colors, radii, sizes, spacing, useLayout } from '@/theme';
+
+import { Appear } from './appear';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Column, Row } from './stack';
+import { Text } from './text';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
+
+export type SheetProps = {
+  /** Defaults to true, for a sheet that is mounted only while it is open. */
+  isVisible?: boolean;
+  title: string;
+  preserveTitleCase?: boolean;
+  subtitle?: string;
+  onClose: () => void;
+  /** Stays visible below the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+};
+
+/** A bottom sheet on a phone and a centred panel on a tablet. Its content unmounts when hidden. */
+export function Sheet({ isVisible = true, ...props }: SheetProps) {
+  return isVisible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, preserveTitleCase, subtitle, onClose, footer, children }: SheetProps) {
+  const { isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const bottomInset = isTablet || isKeyboardVisible ? 0 : insets.bottom;
+
+  return (
+    <Overlay label={title} position={isTablet ? 'center' : 'bottom'} onClose={onClose}>
+      <Appear
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, isTablet && styles.floating, { paddingBottom: bottomInset }]}
+      >
+        <Row gap="md" style={styles.header}>
+          <Column fill gap="none">
+            <Text
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              preserveCase={preserveTitleCase}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" color="textSecondary" numberOfLines={3}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        ) : null}
+      </Appear>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
+  floating: { borderRadius: radii.sheet },
+  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  footer: {
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,90 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { colors, radii, sizes, spacing } from '@/theme';
+
+import { Appear } from './appear';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const VISIBLE_DURATION_MS = { success: 3000, danger: 6000 };
+
+type Toast = { message: string; tone: 'success' | 'danger' };
+
+const useToastStore = create<{ toast: Toast | null; modalHostCount: number }>(() => ({
+  toast: null,
+  modalHostCount: 0,
+}));
+
+export function showToast(message: string, tone: Toast['tone'] = 'success') {
+  useToastStore.setState({ toast: { message, tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function changeModalHostCount(delta: number) {
+  useToastStore.setState((state) => ({ modalHostCount: state.modalHostCount + delta }));
+}
+
+/** Mounted once at the root, and by each modal, because a modal covers the root's host. */
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
+  const { toast, modalHostCount } = useToastStore();
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!isInModal) return;
+    changeModalHostCount(1);
+    return () => changeModalHostCount(-1);
+  }, [isInModal]);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => useToastStore.setState({ toast: null }),
+      VISIBLE_DURATION_MS[toast.tone],
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast || (!isInModal && modalHostCount > 0)) return null;
+  return (
+    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+      <Appear key={toast.message} role="status" style={styles.toast}>
+        <Icon
+          name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
+          size={22}
+          color={toast.tone}
+        />
+        <Text variant="bodyStrong" style={styles.message}>
+          {toast.message}
+        </Text>
+      </Appear>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: spacing.screen,
+    right: spacing.screen,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: sizes.sheetMaxWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  message: { flex: 1 },
+});
