@@ -1,2 +1,3 @@
+export { translateFieldError } from './field-errors';
 export * from './format';
 export { translate, type TranslationKey } from './translate';

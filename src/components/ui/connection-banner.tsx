@@ -2,10 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isNetworkError, translate } from '@/i18n';
+import { translate } from '@/i18n';
 import { radii, spacing, toneColors } from '@/theme';
 
 import { Icon } from './icon';
+import { isNetworkError } from './query-errors';
 import { Row } from './stack';
 import { Text } from './text';
 

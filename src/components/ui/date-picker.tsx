@@ -125,7 +125,9 @@ export function DatePicker({ startsWithYear, ...calendarProps }: DatePickerProps
 function listYears({ minDate, maxDate }: DateLimits): number[] {
   const currentYear = parseCalendarDate(getToday()).year();
   const first = minDate ? parseCalendarDate(minDate).year() : currentYear - DEFAULT_PAST_YEAR_COUNT;
-  const last = maxDate ? parseCalendarDate(maxDate).year() : currentYear + DEFAULT_FUTURE_YEAR_COUNT;
+  const last = maxDate
+    ? parseCalendarDate(maxDate).year()
+    : currentYear + DEFAULT_FUTURE_YEAR_COUNT;
   const years = Array.from({ length: last - first + 1 }, (_, index) => first + index);
   return currentYear - first > last - currentYear ? years.reverse() : years;
 }

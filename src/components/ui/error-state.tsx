@@ -1,6 +1,7 @@
-import { isNetworkError, translate, translateError } from '@/i18n';
+import { translate } from '@/i18n';
 
 import { EmptyState } from './empty-state';
+import { getErrorMessage, isNetworkError } from './query-errors';
 
 type ErrorStateProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
 
@@ -10,7 +11,7 @@ export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={translate(isOffline ? 'common.offlineTitle' : 'common.errorTitle')}
-      message={translateError(error)}
+      message={getErrorMessage(error)}
       action={{
         label: translate('common.retry'),
         icon: 'refresh',

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { isNotFoundError } from '@/i18n';
+import { isNotFoundError } from './query-errors';
 
 import { ConnectionBanner } from './connection-banner';
 import { ErrorState } from './error-state';

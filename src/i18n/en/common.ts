@@ -41,5 +41,10 @@ export const commonStrings = {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
   },
-  time: { hour: 'Hour', minute: 'Minute', hourOption: 'Hour %{value}', minuteOption: 'Minute %{value}' },
+  time: {
+    hour: 'Hour',
+    minute: 'Minute',
+    hourOption: 'Hour %{value}',
+    minuteOption: 'Minute %{value}',
+  },
 };
