@@ -7,7 +7,10 @@ const NativeWebSocket: new (
   options: { headers: Record<string, string> },
 ) => WebSocket = WebSocket;
 
-export function attachSocketHandlers(socket: WebSocket, handlers: SocketHandlers): SocketConnection {
+export function attachSocketHandlers(
+  socket: WebSocket,
+  handlers: SocketHandlers,
+): SocketConnection {
   socket.onopen = () => handlers.onOpen();
   socket.onmessage = (event) => handlers.onMessage(String(event.data));
   socket.onclose = () => handlers.onClose();

@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/create-app';
+
+import { createPreviewAdapters } from './adapters';
+
+registerRootComponent(createApp(createPreviewAdapters()));

@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from '@/create-app';
+import { createPhoneAdapters } from '@/device/phone';
+
+registerRootComponent(createApp(createPhoneAdapters()));

@@ -1,0 +1,57 @@
+import { createApiClient, createSocketClient, type Session } from '@/api';
+import type { DeviceAdapters } from '@/device';
+import { connectQueryManagers, createQueryClient } from '@/queries/client';
+import { connectLiveUpdates } from '@/queries/live-updates';
+import { persistQueryCache } from '@/queries/persistence';
+import { createSessionStore } from '@/session';
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds the stores and clients that live outside React. Nothing runs until `start` is called. */
+export function createServices(adapters: DeviceAdapters) {
+  const sessionStore = createSessionStore(adapters);
+  const getToken = () => sessionStore.getState().session?.token ?? null;
+  const api = createApiClient({
+    baseUrl: adapters.apiBaseUrl,
+    fetch: adapters.fetch,
+    getToken,
+    handleUnauthorized(token) {
+      if (token === getToken()) sessionStore.getState().endSession().catch(console.warn);
+    },
+  });
+  const socket = createSocketClient(adapters.apiBaseUrl, adapters.openSocket);
+  const queryClient = createQueryClient();
+
+  let queryCache: ReturnType<typeof persistQueryCache> | null = null;
+  let unsubscribers: (() => void)[] = [];
+
+  function switchSession(session: Session | null) {
+    socket.setToken(session?.token ?? null);
+    queryCache?.discard().catch(console.warn);
+    queryCache = session && persistQueryCache(queryClient, adapters.storage, session.account.id);
+  }
+
+  /** Resolves when the stored session and its cached data are ready for the first render. */
+  async function start() {
+    connectQueryManagers(adapters.connectivity);
+    unsubscribers = [
+      connectLiveUpdates(queryClient, socket),
+      sessionStore.subscribe(({ session }, previous) => {
+        if (session?.token !== previous.session?.token) switchSession(session);
+      }),
+    ];
+    // An unreadable session leaves the user signed out rather than on the splash screen.
+    await sessionStore.getState().restoreSession().catch(console.warn);
+    await queryCache?.restored;
+  }
+
+  /** Releases timers and listeners, and leaves storage as it is. */
+  function stop() {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    socket.setToken(null);
+    queryCache?.stop();
+    queryClient.clear();
+  }
+
+  return { adapters, sessionStore, api, socket, queryClient, start, stop };
+}

@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { ApiContext, SocketContext } from '@/api';
+import { DeviceContext } from '@/device';
+import { SessionContext } from '@/session';
+
+import type { Services } from './create-services';
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: ServicesProviderProps) {
+  return (
+    <DeviceContext value={services.adapters}>
+      <SessionContext value={services.sessionStore}>
+        <ApiContext value={services.api}>
+          <SocketContext value={services.socket}>
+            <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+          </SocketContext>
+        </ApiContext>
+      </SessionContext>
+    </DeviceContext>
+  );
+}
