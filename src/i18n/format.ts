@@ -114,3 +114,8 @@ export function getMonthNames(): string[] {
 export function getWeekdayNames(): string[] {
   return [1, 2, 3, 4, 5, 6, 0].map((day) => moment.weekdaysShort(day));
 }
+
+/** "1st", "2nd". */
+export function formatOrdinal(value: number): string {
+  return moment.localeData().ordinal(value);
+}

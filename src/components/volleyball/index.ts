@@ -1,0 +1,10 @@
+export { ChampionBanner } from './champion-banner';
+export { CourtArtwork, CourtIllustration } from './court-artwork';
+export { Mark } from './mark';
+export { MatchCard } from './match-card';
+export * from './match-labels';
+export { SetPips } from './set-pips';
+export { StandingsLegend, StandingsTable } from './standings-table';
+export { MatchStatusTag, TournamentStatusTag } from './status-tags';
+export { TeamCrest } from './team-crest';
+export { getCurrentScore, getServingSide, TeamScoreRows } from './team-score-rows';
