@@ -1,18 +1,13 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { NetworkError } from '@/api';
 import { translate } from '@/i18n';
+import { useIsOnline } from '@/queries/client';
 import { radii, spacing, toneColors } from '@/theme';
 
 import { Icon } from './icon';
-import { isNetworkError } from './query-errors';
 import { Row } from './stack';
 import { Text } from './text';
-
-export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
-}
 
 type ConnectionBannerProps = {
   /** The error of the last refetch of the cached content below the banner. */
@@ -26,7 +21,7 @@ export function ConnectionBanner({ error, message }: ConnectionBannerProps) {
   const isOnline = useIsOnline();
   if (isOnline && !error && !message) return null;
 
-  const isOffline = !isOnline || isNetworkError(error);
+  const isOffline = !isOnline || error instanceof NetworkError;
   return (
     <Row role="status" aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />

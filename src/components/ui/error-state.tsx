@@ -1,12 +1,12 @@
+import { getErrorMessage, NetworkError } from '@/api';
 import { translate } from '@/i18n';
 
 import { EmptyState } from './empty-state';
-import { getErrorMessage, isNetworkError } from './query-errors';
 
 type ErrorStateProps = { error: unknown; onRetry: () => void; isRetrying?: boolean };
 
 export function ErrorState({ error, onRetry, isRetrying }: ErrorStateProps) {
-  const isOffline = isNetworkError(error);
+  const isOffline = error instanceof NetworkError;
   return (
     <EmptyState
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}

@@ -6,7 +6,7 @@ export { Card, Divider, ListCard } from './card';
 export { CheckRow } from './check-row';
 export { Chip } from './chip';
 export { ConfirmDialog } from './confirm-dialog';
-export { ConnectionBanner, useIsOnline } from './connection-banner';
+export { ConnectionBanner } from './connection-banner';
 export { DateField } from './date-field';
 export { DateRangeField } from './date-range-field';
 export { DetailLine } from './detail-line';

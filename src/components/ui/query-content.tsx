@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { isNotFoundError } from './query-errors';
+import { hasErrorCode } from '@/api';
 
 import { ConnectionBanner } from './connection-banner';
 import { ErrorState } from './error-state';
@@ -14,7 +14,7 @@ export type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'error' | 'is
 
 /** Returns the query's data, unless the server has since reported the resource as not found. */
 export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined {
-  return isNotFoundError(query.error) ? undefined : query.data;
+  return hasErrorCode(query.error, 'not_found', 'match_not_found') ? undefined : query.data;
 }
 
 type QueryContentProps<Data> = {
