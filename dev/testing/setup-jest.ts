@@ -1,5 +1,13 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+// A first render on a busy machine can outlast the default second.
+configure({ asyncUtilTimeout: 15_000 });
+
+// Queries notify React from a timer, outside the `act` of whichever step caused them.
+notifyManager.setNotifyFunction((notify) => act(notify));

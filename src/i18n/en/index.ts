@@ -8,6 +8,7 @@ import { invitesStrings } from './invites';
 import { labelsStrings } from './labels';
 import { liveMatchStrings } from './live-match';
 import { myGamesStrings } from './my-games';
+import { navigationStrings } from './navigation';
 import { profileStrings } from './profile';
 import { resultsStrings } from './results';
 import { signInStrings } from './sign-in';
@@ -26,6 +27,7 @@ export const en = {
   labels: labelsStrings,
   liveMatch: liveMatchStrings,
   myGames: myGamesStrings,
+  navigation: navigationStrings,
   profile: profileStrings,
   results: resultsStrings,
   signIn: signInStrings,
