@@ -8,6 +8,8 @@ export const queryKeys = {
   myGames: ['my-games'],
   discover: ['discover'],
   places: ['places'],
+  searchArea: ['search-area'],
+  openedInvite: (code: string) => ['opened-invite', code],
 
   tournaments: ['tournament'],
   tournament: (tournamentId: string) => ['tournament', tournamentId],

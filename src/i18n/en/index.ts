@@ -7,6 +7,7 @@ import { errorsStrings } from './errors';
 import { invitesStrings } from './invites';
 import { labelsStrings } from './labels';
 import { liveMatchStrings } from './live-match';
+import { locationStrings } from './location';
 import { myGamesStrings } from './my-games';
 import { navigationStrings } from './navigation';
 import { profileStrings } from './profile';
@@ -26,6 +27,7 @@ export const en = {
   invites: invitesStrings,
   labels: labelsStrings,
   liveMatch: liveMatchStrings,
+  location: locationStrings,
   myGames: myGamesStrings,
   navigation: navigationStrings,
   profile: profileStrings,

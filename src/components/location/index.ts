@@ -1,0 +1,3 @@
+export { CitySearch } from './city-search';
+export { CurrentLocationButton } from './current-location-button';
+export { formatDistance } from './format-distance';

@@ -1,0 +1,117 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import {
+  unwrap,
+  useApi,
+  type AgeCategory,
+  type Discipline,
+  type Tournament,
+  type TournamentInput,
+} from '@/api';
+
+import { queryKeys } from './keys';
+
+export interface DiscoverSearch {
+  lat: number;
+  lng: number;
+  radius: number;
+  discipline?: Discipline[];
+  ageCategory?: AgeCategory;
+  hasWomenQuota?: boolean;
+  hasOpenSpots?: boolean;
+}
+
+const toPathParams = (tournamentId: string) => ({ params: { path: { tournamentId } } });
+
+function invalidateTournamentLists(queryClient: QueryClient) {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.discover });
+  void queryClient.invalidateQueries({ queryKey: queryKeys.myGames });
+}
+
+/** Caches a tournament that a mutation returned, and refetches everything derived from it. */
+export function storeTournament(queryClient: QueryClient, tournament: Tournament) {
+  queryClient.setQueryData(queryKeys.tournamentDetail(tournament.id), tournament);
+  void queryClient.invalidateQueries({ queryKey: queryKeys.tournament(tournament.id) });
+  invalidateTournamentLists(queryClient);
+}
+
+export function useDiscoverQuery(search: DiscoverSearch) {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: [...queryKeys.discover, search],
+    queryFn: ({ pageParam }) => {
+      const query = { ...search, cursor: pageParam || undefined };
+      return unwrap(api.GET('/tournaments', { params: { query } }));
+    },
+    initialPageParam: '',
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.tournaments),
+  });
+}
+
+export function useTournamentQuery(tournamentId: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: queryKeys.tournamentDetail(tournamentId),
+    queryFn: () => unwrap(api.GET('/tournaments/{tournamentId}', toPathParams(tournamentId))),
+  });
+}
+
+/** Creates a draft. Retries that carry the same `requestId` make one tournament. */
+export function usePublishTournamentMutation() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ requestId, input }: { requestId: string; input: TournamentInput }) =>
+      unwrap(api.POST('/tournaments', { params: { query: { requestId } }, body: input })),
+    onSuccess: (tournament) => storeTournament(queryClient, tournament),
+  });
+}
+
+export function useUpdateTournamentMutation(tournamentId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body: TournamentInput) =>
+      unwrap(api.PUT('/tournaments/{tournamentId}', { ...toPathParams(tournamentId), body })),
+    onSuccess: (tournament) => storeTournament(queryClient, tournament),
+  });
+}
+
+export function useOpenEnrolmentMutation(tournamentId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      unwrap(api.POST('/tournaments/{tournamentId}/open-enrolment', toPathParams(tournamentId))),
+    onSuccess: (tournament) => storeTournament(queryClient, tournament),
+  });
+}
+
+export function useCancelTournamentMutation(tournamentId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      unwrap(api.POST('/tournaments/{tournamentId}/cancel', toPathParams(tournamentId))),
+    onSuccess: (tournament) => storeTournament(queryClient, tournament),
+  });
+}
+
+export function useDeleteTournamentMutation(tournamentId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () => api.DELETE('/tournaments/{tournamentId}', toPathParams(tournamentId)),
+    onSuccess() {
+      queryClient.removeQueries({ queryKey: queryKeys.tournament(tournamentId) });
+      invalidateTournamentLists(queryClient);
+    },
+  });
+}
