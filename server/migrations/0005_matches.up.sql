@@ -97,3 +97,15 @@ CREATE TABLE result_decisions (
 );
 CREATE INDEX ON result_decisions (match_id);
 CREATE INDEX ON result_decisions (author_id);
+
+-- Clients order snapshots by match_version, and scoring uses it to detect a concurrent change.
+CREATE FUNCTION increase_match_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.match_version := OLD.match_version + 1;
+    RETURN NEW;
+END;
+$$;
+
+CREATE TRIGGER matches_increase_version
+BEFORE UPDATE ON matches
+FOR EACH ROW EXECUTE FUNCTION increase_match_version();

@@ -21,6 +21,8 @@ type Config struct {
 	DatabaseURL      string     `env:"DATABASE_URL,required,notEmpty"`
 	DatabasePoolSize int        `env:"DATABASE_POOL_SIZE"                 envDefault:"16"`
 	RedisURL         string     `env:"REDIS_URL,required,notEmpty"`
+	// UserRequestsPerSecond limits each signed-in user on each instance.
+	UserRequestsPerSecond int `env:"USER_REQUESTS_PER_SECOND" envDefault:"100"`
 	// PublicURL is the origin that invite links point to, without a trailing slash.
 	PublicURL       string `env:"PUBLIC_URL,required,notEmpty"`
 	UploadDirectory string `env:"UPLOAD_DIRECTORY,required,notEmpty"`
