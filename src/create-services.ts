@@ -1,8 +1,13 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+
 import { createApiClient, createSocketClient, type Session } from '@/api';
 import type { DeviceAdapters } from '@/device';
 import { connectQueryManagers, createQueryClient } from '@/queries/client';
 import { connectLiveUpdates } from '@/queries/live-updates';
 import { persistQueryCache } from '@/queries/persistence';
+import { applyMatchSnapshot } from '@/queries/snapshots';
+import { createScoring } from '@/scoring';
 import { createSessionStore } from '@/session';
 
 export type Services = ReturnType<typeof createServices>;
@@ -21,6 +26,13 @@ export function createServices(adapters: DeviceAdapters) {
   });
   const socket = createSocketClient(adapters.apiBaseUrl, adapters.openSocket);
   const queryClient = createQueryClient();
+  const scoring = createScoring({
+    api,
+    storage: adapters.storage,
+    createId: randomUUID,
+    getUserId: () => sessionStore.getState().session?.account.id ?? null,
+    onSnapshot: (snapshot) => applyMatchSnapshot(queryClient, snapshot),
+  });
 
   let queryCache: ReturnType<typeof persistQueryCache> | null = null;
   let unsubscribers: (() => void)[] = [];
@@ -29,6 +41,7 @@ export function createServices(adapters: DeviceAdapters) {
     socket.setToken(session?.token ?? null);
     queryCache?.discard().catch(console.warn);
     queryCache = session && persistQueryCache(queryClient, adapters.storage, session.account.id);
+    scoring.reconcileLogs();
   }
 
   /** Resolves when the stored session and its cached data are ready for the first render. */
@@ -36,22 +49,25 @@ export function createServices(adapters: DeviceAdapters) {
     connectQueryManagers(adapters.connectivity);
     unsubscribers = [
       connectLiveUpdates(queryClient, socket),
+      onlineManager.subscribe(scoring.handleConnectivityChange),
+      focusManager.subscribe((isFocused) => isFocused && scoring.reconcileLogs()),
       sessionStore.subscribe(({ session }, previous) => {
         if (session?.token !== previous.session?.token) switchSession(session);
       }),
     ];
     // An unreadable session leaves the user signed out rather than on the splash screen.
     await sessionStore.getState().restoreSession().catch(console.warn);
-    await queryCache?.restored;
+    await Promise.all([queryCache?.restored, scoring.waitUntilLoaded()]);
   }
 
   /** Releases timers and listeners, and leaves storage as it is. */
   function stop() {
     unsubscribers.forEach((unsubscribe) => unsubscribe());
     socket.setToken(null);
+    scoring.stop();
     queryCache?.stop();
     queryClient.clear();
   }
 
-  return { adapters, sessionStore, api, socket, queryClient, start, stop };
+  return { adapters, sessionStore, api, socket, queryClient, scoring, start, stop };
 }

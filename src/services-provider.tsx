@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { ApiContext, SocketContext } from '@/api';
 import { DeviceContext } from '@/device';
+import { ScoringContext } from '@/scoring';
 import { SessionContext } from '@/session';
 
 import type { Services } from './create-services';
@@ -18,7 +19,9 @@ export function ServicesProvider({ services, children }: ServicesProviderProps) 
       <SessionContext value={services.sessionStore}>
         <ApiContext value={services.api}>
           <SocketContext value={services.socket}>
-            <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+            <ScoringContext value={services.scoring}>
+              <QueryClientProvider client={services.queryClient}>{children}</QueryClientProvider>
+            </ScoringContext>
           </SocketContext>
         </ApiContext>
       </SessionContext>

@@ -1,4 +1,4 @@
-import type { MatchRules, PointEvent, PointEventType } from '@/scoring/rules/types';
+import type { EventType, MatchRules, PointEvent } from '@/api';
 
 export const INDOOR_RULES: MatchRules = {
   bestOf: 3,
@@ -12,7 +12,7 @@ export const BEACH_RULES: MatchRules = { ...INDOOR_RULES, setPoints: 21, timeout
 
 export const EVENT_TIME = '2027-06-12T09:00:00.000Z';
 
-const EVENT_TYPES: Record<string, PointEventType> = {
+const EVENT_TYPES: Record<string, EventType> = {
   H: 'point_home',
   A: 'point_away',
   h: 'timeout_home',
@@ -23,7 +23,7 @@ const EVENT_TYPES: Record<string, PointEventType> = {
   U: 'undo',
 };
 
-export function parseEventType(letter: string): PointEventType {
+export function parseEventType(letter: string): EventType {
   const type = EVENT_TYPES[letter];
   if (!type) throw new Error(`Unknown event letter "${letter}"`);
   return type;

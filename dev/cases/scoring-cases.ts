@@ -1,10 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import type { MatchRules, Side } from '@/api';
 import { getMatchPointSide, getSetPointSide, getSetScores } from '@/scoring/rules/match-state';
 import { replayEvents } from '@/scoring/rules/replay';
 import { getMatchWinner } from '@/scoring/rules/sets';
-import type { MatchRules, Side } from '@/scoring/rules/types';
 
 import { parseEvents } from './event-notation';
 

@@ -1,5 +1,7 @@
+import type { EventType, MatchRules, SetScore, Side } from '@/api';
+
 import { addPoint, getMatchWinner, getSetWinner, SIDES } from './sets';
-import type { MatchRules, MatchState, PointEventType, SetScore, Side } from './types';
+import type { MatchState } from './types';
 
 /** Returns the score of every set, the current one included. */
 export function getSetScores(state: MatchState): SetScore[] {
@@ -20,15 +22,15 @@ export function getMatchPointSide(rules: MatchRules, state: MatchState): Side | 
 }
 
 /** Returns the side that an event belongs to, or null for `set_end` and `undo`. */
-export function getEventSide(type: PointEventType): Side | null {
+export function getEventSide(type: EventType): Side | null {
   return SIDES.find((side) => type.endsWith(side)) ?? null;
 }
 
-export function isPoint(type: PointEventType): boolean {
+export function isPoint(type: EventType): boolean {
   return type === 'point_home' || type === 'point_away';
 }
 
-export function isTimeout(type: PointEventType): boolean {
+export function isTimeout(type: EventType): boolean {
   return type === 'timeout_home' || type === 'timeout_away';
 }
 

@@ -1,5 +1,7 @@
+import type { MatchRules, PointEvent, Side } from '@/api';
+
 import { addPoint, getMatchWinner, getOpponent, getSetWinner } from './sets';
-import type { MatchRules, MatchState, PointEvent, Side } from './types';
+import type { MatchState } from './types';
 
 export interface ReplayResult {
   /** The state after the last valid event. */

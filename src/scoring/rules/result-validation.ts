@@ -1,5 +1,6 @@
+import type { MatchRules, SetScore } from '@/api';
+
 import { getMatchWinner, getSetWinner, getTargetPoints, MINIMUM_LEAD } from './sets';
-import type { MatchRules, SetScore } from './types';
 
 export interface ResultError {
   /**

@@ -1,4 +1,4 @@
-import type { MatchRules, SetScore, Side } from './types';
+import type { MatchRules, SetScore, Side } from '@/api';
 
 export const SIDES: readonly Side[] = ['home', 'away'];
 

@@ -1,5 +1,7 @@
+import type { Discipline, MatchRules } from '@/api';
+
 import { getTargetPoints, isLastPossibleSet } from './sets';
-import type { MatchRules, MatchState } from './types';
+import type { MatchState } from './types';
 
 /** Identifies a change of ends by its position, so it stays the same after an undo and a new tap. */
 export interface SideSwitch {
@@ -15,7 +17,7 @@ const SWITCH_INTERVAL = 7;
 /** Returns the latest change of ends that the set in play has reached. */
 export function findLatestSideSwitch(
   rules: MatchRules,
-  discipline: string,
+  discipline: Discipline,
   state: MatchState,
 ): SideSwitch | null {
   if (state.phase !== 'in_play') return null;

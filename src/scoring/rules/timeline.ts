@@ -1,5 +1,6 @@
+import type { MatchRules, PointEvent, SetScore } from '@/api';
+
 import { applyEvent, createInitialState } from './replay';
-import type { MatchRules, PointEvent, SetScore } from './types';
 
 export interface TimelineEntry {
   event: PointEvent;

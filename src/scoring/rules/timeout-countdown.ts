@@ -1,8 +1,9 @@
 import moment from 'moment';
 
+import type { MatchRules, PointEvent, Side } from '@/api';
+
 import { getEventSide, isPoint, isTimeout } from './match-state';
 import { getUndoneSeqs } from './timeline';
-import type { MatchRules, PointEvent, Side } from './types';
 
 export interface TimeoutCountdown {
   side: Side;

@@ -1,25 +1,4 @@
-export type Side = 'home' | 'away';
-
-export type SetScore = Record<Side, number>;
-
-export interface MatchRules {
-  bestOf: number;
-  setPoints: number;
-  decidingSetPoints: number;
-  timeoutsPerSet: number;
-  timeoutSeconds: number;
-}
-
-export type PointEventType =
-  `point_${Side}` | `timeout_${Side}` | `first_serve_${Side}` | 'set_end' | 'undo';
-
-export interface PointEvent {
-  id: string;
-  seq: number;
-  type: PointEventType;
-  targetSeq?: number;
-  deviceTime: string;
-}
+import type { PointEvent, SetScore, Side } from '@/api';
 
 export type MatchPhase = 'in_play' | 'set_won' | 'match_over';
 

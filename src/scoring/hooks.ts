@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Match, SetScore } from '@/api';
+import { createRequiredContext } from '@/device';
+import { useAccount } from '@/session';
+
+import type { Scoring, UserScoring } from './create-scoring';
+import {
+  findRefusal,
+  getMatchState,
+  getPendingCount,
+  isResultUnsent,
+  type LocalLog,
+} from './log/local-log';
+import type { LogState } from './log/log-store';
+import { getSetScores } from './rules/match-state';
+
+export const [ScoringContext, useScoring] = createRequiredContext<Scoring>('ScoringContext');
+
+/** A protected screen renders once more after sign-out, and then reads this user's empty store. */
+const SIGNED_OUT_USER_ID = 'signed-out';
+
+/** A match whose log is on this device, and so opens in the console without a connection. */
+export interface StoredMatch {
+  match: Match;
+  /** The score on this device, unsent events included. Empty before the first event. */
+  setScores: SetScore[];
+  pendingCount: number;
+  /** The user may score it on this device, and has not ended it. */
+  isScorable: boolean;
+  isResultUnsent: boolean;
+  /** Its schedule was discarded. Its score stays until `dismissDiscardedMatch`. */
+  isDiscarded: boolean;
+  /** The server refused its events, and the console has yet to tell the user. */
+  hasUnseenRejection: boolean;
+}
+
+export function useUserScoring(): UserScoring {
+  return useScoring().getUserScoring(useAccount()?.id ?? SIGNED_OUT_USER_ID);
+}
+
+export function useLogState<Value>(selector: (state: LogState) => Value): Value {
+  return useStore(useUserScoring().store, selector);
+}
+
+/** Returns the number of unacknowledged events across the user's matches. */
+export function usePendingEventCount(): number {
+  return useLogState(({ logs }) =>
+    Object.values(logs).reduce((count, log) => count + getPendingCount(log), 0),
+  );
+}
+
+/** Returns the stored matches, soonest first. */
+export function useStoredMatches(): StoredMatch[] {
+  const { userId } = useUserScoring();
+  const logs = useLogState((state) => state.logs);
+  return useMemo(
+    () =>
+      Object.values(logs)
+        .map((log) => toStoredMatch(log, userId))
+        .sort((a, b) => Date.parse(a.match.scheduledAt) - Date.parse(b.match.scheduledAt)),
+    [logs, userId],
+  );
+}
+
+function toStoredMatch(log: LocalLog, userId: string): StoredMatch {
+  const state = getMatchState(log);
+  const hasEvents = log.events.length > 0;
+  return {
+    match: log.match,
+    setScores: hasEvents ? getSetScores(state) : [],
+    pendingCount: getPendingCount(log),
+    isScorable: findRefusal(log, userId) === null && state.phase !== 'match_over',
+    isResultUnsent: isResultUnsent(log),
+    isDiscarded: log.isDiscarded && hasEvents,
+    hasUnseenRejection: log.rejection !== null,
+  };
+}
