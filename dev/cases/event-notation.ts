@@ -8,8 +8,6 @@ export const INDOOR_RULES: MatchRules = {
   timeoutSeconds: 30,
 };
 
-export const BEACH_RULES: MatchRules = { ...INDOOR_RULES, setPoints: 21, timeoutsPerSet: 1 };
-
 export const EVENT_TIME = '2027-06-12T09:00:00.000Z';
 
 const EVENT_TYPES: Record<string, EventType> = {

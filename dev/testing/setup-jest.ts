@@ -6,6 +6,8 @@ import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 // A first render on a busy machine can outlast the default second.
 configure({ asyncUtilTimeout: 15_000 });
 

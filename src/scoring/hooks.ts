@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Match, SetScore } from '@/api';
@@ -7,10 +7,10 @@ import { useAccount } from '@/session';
 
 import type { Scoring, UserScoring } from './create-scoring';
 import {
-  findRefusal,
   getMatchState,
   getPendingCount,
   isResultUnsent,
+  isScorable,
   type LocalLog,
 } from './log/local-log';
 import type { LogState } from './log/log-store';
@@ -64,14 +64,21 @@ export function useStoredMatches(): StoredMatch[] {
   );
 }
 
+/** Downloads the user's assignments for offline use whenever the list of them changes. */
+export function useAssignmentDownloads(matchesToScore: Match[] | undefined): void {
+  const { refreshAssignments } = useUserScoring();
+  useEffect(() => {
+    if (matchesToScore) refreshAssignments();
+  }, [matchesToScore, refreshAssignments]);
+}
+
 function toStoredMatch(log: LocalLog, userId: string): StoredMatch {
-  const state = getMatchState(log);
   const hasEvents = log.events.length > 0;
   return {
     match: log.match,
-    setScores: hasEvents ? getSetScores(state) : [],
+    setScores: hasEvents ? getSetScores(getMatchState(log)) : [],
     pendingCount: getPendingCount(log),
-    isScorable: findRefusal(log, userId) === null && state.phase !== 'match_over',
+    isScorable: isScorable(log, userId),
     isResultUnsent: isResultUnsent(log),
     isDiscarded: log.isDiscarded && hasEvents,
     hasUnseenRejection: log.rejection !== null,

@@ -1,6 +1,7 @@
 export { createScoring } from './create-scoring';
 export {
   ScoringContext,
+  useAssignmentDownloads,
   useLogState,
   usePendingEventCount,
   useStoredMatches,

@@ -6,9 +6,11 @@ import { Icon } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useAccountRefresh } from '@/queries/account';
 import { countTasks, useMyGamesQuery } from '@/queries/my-games';
+import { useAssignmentDownloads } from '@/scoring';
 import { colors, fontFamilies, spacing } from '@/theme';
 
 import { useOpenRedirectPath } from './use-open-redirect-path';
+import { useResumeConsole } from './use-resume-console';
 
 const TAB_BAR_HEIGHT = 62;
 
@@ -21,9 +23,11 @@ const TABS = [
 
 export function TabLayout() {
   useOpenRedirectPath();
+  useResumeConsole();
   useAccountRefresh();
   const insets = useSafeAreaInsets();
   const { data: myGames } = useMyGamesQuery();
+  useAssignmentDownloads(myGames?.matchesToScore);
   const taskCount = myGames ? countTasks(myGames) : 0;
 
   return (

@@ -63,6 +63,10 @@ export function getMatchState(log: LocalLog): MatchState {
   return replayEvents(log.match.rules, log.events).state;
 }
 
+export function isScorable(log: LocalLog, userId: string): boolean {
+  return findRefusal(log, userId) === null && getMatchState(log).phase !== 'match_over';
+}
+
 export function getPendingCount(log: LocalLog): number {
   return log.isDiscarded ? 0 : log.events.length - log.acknowledgedCount;
 }

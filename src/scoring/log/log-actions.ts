@@ -3,10 +3,10 @@ import type { EventType, PointEvent } from '@/api';
 import { applyEvent } from '../rules/replay';
 import type { SideSwitch } from '../rules/side-switch';
 import type { MatchState } from '../rules/types';
-import { findRefusal, getMatchState } from './local-log';
+import { findRefusal, getMatchState, isScorable } from './local-log';
 import { deleteLogs, updateLog, type LogStore } from './log-store';
 
-/** What the user can do to their logs. Every action is synchronous and changes only `store`. */
+/** What screens do with a user's logs. Every action is synchronous and touches only `store`. */
 export function createLogActions(store: LogStore, userId: string, createId: () => string) {
   const getLog = (matchId: string) => store.getState().logs[matchId];
 
@@ -43,6 +43,13 @@ export function createLogActions(store: LogStore, userId: string, createId: () =
 
     dismissDiscardedMatch(matchId: string): void {
       if (getLog(matchId)?.isDiscarded) deleteLogs(store, matchId);
+    },
+
+    /** Returns the unfinished match whose console was on screen when the app was last killed. */
+    findInterruptedMatchId(): string | null {
+      const { openMatchId } = store.getState();
+      const log = openMatchId && getLog(openMatchId);
+      return log && isScorable(log, userId) ? openMatchId : null;
     },
 
     setOpenMatchId(openMatchId: string | null): void {

@@ -1,4 +1,5 @@
-import { BEACH_RULES, formatRallies, INDOOR_RULES, parseEvents } from '@dev/cases/event-notation';
+import { formatRallies, INDOOR_RULES, parseEvents } from '@dev/cases/event-notation';
+import { BEACH_RULES } from '@dev/testing/builders';
 
 import { replayEvents } from './replay';
 import { findLatestSideSwitch, isSideSwitchAnswered } from './side-switch';

@@ -1,0 +1,15 @@
+import { router, usePathname } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useUserScoring } from '@/scoring';
+
+/** Reopens the console when the app was killed on it, unless a link started the app. */
+export function useResumeConsole() {
+  const { findInterruptedMatchId } = useUserScoring();
+  const pathname = usePathname();
+  const [matchId] = useState(() => (pathname === '/' ? findInterruptedMatchId() : null));
+
+  useEffect(() => {
+    if (matchId) router.push(`/matches/${matchId}/console`);
+  }, [matchId]);
+}
