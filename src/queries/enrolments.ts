@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { ApiError, unwrap, useApi, type EnrolmentInput } from '@/api';
+import { ApiError, unwrap, useApi, type Enrolment, type EnrolmentInput } from '@/api';
 
 import { queryKeys } from './keys';
 
@@ -27,25 +27,41 @@ export function useEligibilityQuery(body: EnrolmentInput) {
   });
 }
 
-/** Stays pending until the tournament's queries are current, so a screen never shows the old list. */
+function upsertEnrolments(enrolments: Enrolment[], savedEnrolments: Enrolment[]): Enrolment[] {
+  const entries = [...enrolments, ...savedEnrolments].map((entry) => [entry.id, entry] as const);
+  return [...new Map(entries).values()];
+}
+
+/** Applies the result to the cached list at once, then refetches whatever else depends on it. */
 function useEnrolmentMutation<Variables, Result>(
   tournamentId: string,
   sendRequest: (variables: Variables) => Promise<Result>,
+  applyResult: (enrolments: Enrolment[], result: Result, variables: Variables) => Enrolment[],
 ) {
   const queryClient = useQueryClient();
 
-  function invalidateEnrolments() {
-    void queryClient.invalidateQueries({ queryKey: queryKeys.myGames });
-    void queryClient.invalidateQueries({ queryKey: queryKeys.discover, refetchType: 'none' });
-    return queryClient.invalidateQueries({ queryKey: queryKeys.tournament(tournamentId) });
+  function invalidateDependents() {
+    for (const queryKey of [
+      queryKeys.tournament(tournamentId),
+      queryKeys.myGames,
+      queryKeys.discover,
+    ]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
   }
 
   return useMutation({
     mutationFn: sendRequest,
-    onSuccess: invalidateEnrolments,
+    onSuccess(result, variables) {
+      queryClient.setQueryData<Enrolment[]>(
+        queryKeys.enrolments(tournamentId),
+        (enrolments) => enrolments && applyResult(enrolments, result, variables),
+      );
+      invalidateDependents();
+    },
     onError(error) {
       // A conflict means that the screen shows outdated enrolments.
-      if (error instanceof ApiError && error.status === 409) void invalidateEnrolments();
+      if (error instanceof ApiError && error.status === 409) invalidateDependents();
     },
   });
 }
@@ -53,40 +69,52 @@ function useEnrolmentMutation<Variables, Result>(
 /** Changes the players of `enrolmentId`, or enrols the team when it is undefined. */
 export function useSaveEnrolmentMutation(tournamentId: string, enrolmentId: string | undefined) {
   const api = useApi();
-  return useEnrolmentMutation(tournamentId, (body: EnrolmentInput) =>
-    unwrap(
-      enrolmentId === undefined
-        ? api.POST('/enrolments', { body })
-        : api.PUT('/enrolments/{enrolmentId}/players', {
-            params: { path: { enrolmentId } },
-            body: { memberIds: body.memberIds },
-          }),
-    ),
+  return useEnrolmentMutation(
+    tournamentId,
+    (body: EnrolmentInput) =>
+      unwrap(
+        enrolmentId === undefined
+          ? api.POST('/enrolments', { body })
+          : api.PUT('/enrolments/{enrolmentId}/players', {
+              params: { path: { enrolmentId } },
+              body: { memberIds: body.memberIds },
+            }),
+      ),
+    (enrolments, savedEnrolment) => upsertEnrolments(enrolments, [savedEnrolment]),
   );
 }
 
 export function useApproveEnrolmentMutation(tournamentId: string) {
   const api = useApi();
-  return useEnrolmentMutation(tournamentId, (enrolmentId: string) =>
-    api.POST('/enrolments/{enrolmentId}/approve', { params: { path: { enrolmentId } } }),
+  return useEnrolmentMutation(
+    tournamentId,
+    (enrolmentId: string) =>
+      unwrap(api.POST('/enrolments/{enrolmentId}/approve', { params: { path: { enrolmentId } } })),
+    (enrolments, approvedEnrolment) => upsertEnrolments(enrolments, [approvedEnrolment]),
   );
 }
 
 export function useWithdrawEnrolmentMutation(tournamentId: string) {
   const api = useApi();
-  return useEnrolmentMutation(tournamentId, (enrolmentId: string) =>
-    api.POST('/enrolments/{enrolmentId}/withdraw', { params: { path: { enrolmentId } } }),
+  return useEnrolmentMutation(
+    tournamentId,
+    (enrolmentId: string) =>
+      api.POST('/enrolments/{enrolmentId}/withdraw', { params: { path: { enrolmentId } } }),
+    (enrolments, _response, enrolmentId) => enrolments.filter(({ id }) => id !== enrolmentId),
   );
 }
 
 export function useAddOrganizerTeamsMutation(tournamentId: string) {
   const api = useApi();
-  return useEnrolmentMutation(tournamentId, (names: string) =>
-    unwrap(
-      api.POST('/tournaments/{tournamentId}/organizer-teams', {
-        params: { path: { tournamentId } },
-        body: { names },
-      }),
-    ),
+  return useEnrolmentMutation(
+    tournamentId,
+    (names: string) =>
+      unwrap(
+        api.POST('/tournaments/{tournamentId}/organizer-teams', {
+          params: { path: { tournamentId } },
+          body: { names },
+        }),
+      ),
+    upsertEnrolments,
   );
 }

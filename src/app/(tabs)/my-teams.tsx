@@ -1,0 +1,1 @@
+export { MyTeamsScreen as default } from '@/features/teams/my-teams-screen';

@@ -1,0 +1,84 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
+
+import { ApiError, getErrorMessage, type Discipline, type Team, type TeamInput } from '@/api';
+import { FieldMessage, Select, TextField } from '@/components/ui';
+import { translate } from '@/i18n';
+import { applyFieldErrors, validateName } from '@/queries/form-errors';
+
+const DISCIPLINES: Discipline[] = ['indoor6', 'beach2', 'beach3', 'beach4', 'green'];
+
+type TeamFormOptions = {
+  defaultValues: TeamInput;
+  mutation: UseMutationResult<Team, Error, TeamInput>;
+  onSaved: (team: Team) => void;
+};
+
+export function useTeamForm({ defaultValues, mutation, onSaved }: TeamFormOptions) {
+  const form = useForm<TeamInput>({ defaultValues });
+
+  function showError(error: Error) {
+    if (error instanceof ApiError && error.fields.some(({ code }) => code === 'locked')) {
+      form.setError('discipline', { message: translate('teams.form.disciplineLocked') });
+    } else if (applyFieldErrors(error, form.setError, ['name']).length === 0) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  }
+
+  const submit = form.handleSubmit((values) => {
+    if (!mutation.isPending) mutation.mutate(values, { onSuccess: onSaved, onError: showError });
+  });
+  return { form, submit, errorMessage: form.formState.errors.root?.message };
+}
+
+type TeamFieldsProps = {
+  form: UseFormReturn<TeamInput>;
+  submit: () => void;
+  errorMessage: string | undefined;
+  /** Hides the discipline, where a tournament has already decided it. */
+  isDisciplineFixed?: boolean;
+};
+
+export function TeamFields({ form, submit, errorMessage, isDisciplineFixed }: TeamFieldsProps) {
+  return (
+    <>
+      <Controller
+        control={form.control}
+        name="name"
+        rules={{ validate: validateName }}
+        render={({ field, fieldState }) => (
+          <TextField
+            label={translate('teams.form.name')}
+            placeholder={translate('teams.form.namePlaceholder')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            returnKeyType="done"
+            value={field.value}
+            error={fieldState.error?.message}
+            onChangeText={field.onChange}
+            onSubmitEditing={isDisciplineFixed ? submit : undefined}
+          />
+        )}
+      />
+      {!isDisciplineFixed && (
+        <Controller
+          control={form.control}
+          name="discipline"
+          render={({ field, fieldState }) => (
+            <Select
+              label={translate('teams.form.discipline')}
+              options={DISCIPLINES.map((value) => ({
+                value,
+                label: translate(`labels.discipline.${value}`),
+              }))}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
+      <FieldMessage error={errorMessage} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Team } from '@/api';
+import { Avatar, Card, Column, Icon, Row, Tag, Text } from '@/components/ui';
+import { TeamCrest } from '@/components/volleyball';
+import { joinDetails, translate } from '@/i18n';
+import { useLayout } from '@/theme';
+
+export function TeamCard({ team, onPress }: { team: Team; onPress: () => void }) {
+  const maxAvatarCount = useLayout().isCompact ? 3 : 5;
+  const hiddenMemberCount = team.members.length - maxAvatarCount;
+
+  return (
+    <Card onPress={onPress}>
+      <Row gap="lg">
+        <TeamCrest team={team} size={56} />
+        <Column fill gap="none">
+          <Text variant="heading" preserveCase numberOfLines={2}>
+            {team.name}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              translate(`labels.discipline.${team.discipline}`),
+              translate('labels.playerCount', { count: team.members.length }),
+            )}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" color="textSecondary" />
+      </Row>
+      <Row justify="space-between">
+        <Row gap="xs" aria-hidden>
+          {team.members.slice(0, maxAvatarCount).map((member) => (
+            <Avatar key={member.id} name={member.name} size={32} />
+          ))}
+          {hiddenMemberCount > 0 && (
+            <Text variant="captionStrong" color="textSecondary">{`+${hiddenMemberCount}`}</Text>
+          )}
+        </Row>
+        {team.isCaptain && <Tag tone="accent" label={translate('labels.captain')} />}
+      </Row>
+    </Card>
+  );
+}
