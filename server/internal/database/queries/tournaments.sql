@@ -1,5 +1,5 @@
--- name: InsertTournament :one
--- Returns no row if the organizer has already used request_id.
+-- name: UpsertTournament :one
+-- The organizer and request_id identify a tournament, so concurrent retries of one request write one row.
 INSERT INTO tournaments (
     organizer_id, request_id, invite_code, name, discipline, visibility, start_date, end_date, time_zone, ends_at,
     age_category, min_women_on_court, roster_min, roster_max, requires_approval, capacity, pool_count,
@@ -9,22 +9,19 @@ INSERT INTO tournaments (
     @time_zone, @ends_at, @age_category, @min_women_on_court, @roster_min, @roster_max, @requires_approval,
     @capacity, @pool_count, @advance_per_pool, @rules, @bracket_rules, @ranking_rule, @facility_id, @lat, @lng
 )
-ON CONFLICT (organizer_id, request_id) DO NOTHING
+ON CONFLICT (organizer_id, request_id) DO UPDATE SET
+    name = excluded.name, discipline = excluded.discipline, visibility = excluded.visibility,
+    start_date = excluded.start_date, end_date = excluded.end_date, time_zone = excluded.time_zone,
+    ends_at = excluded.ends_at, age_category = excluded.age_category,
+    min_women_on_court = excluded.min_women_on_court, roster_min = excluded.roster_min,
+    roster_max = excluded.roster_max, requires_approval = excluded.requires_approval, capacity = excluded.capacity,
+    pool_count = excluded.pool_count, advance_per_pool = excluded.advance_per_pool, rules = excluded.rules,
+    bracket_rules = excluded.bracket_rules, ranking_rule = excluded.ranking_rule, facility_id = excluded.facility_id,
+    lat = excluded.lat, lng = excluded.lng
 RETURNING *;
 
 -- name: LockTournamentByRequestID :one
 SELECT * FROM tournaments WHERE organizer_id = @organizer_id::uuid AND request_id = @request_id FOR NO KEY UPDATE;
-
--- name: UpdateTournamentSettings :one
-UPDATE tournaments SET
-    name = @name, discipline = @discipline, visibility = @visibility, start_date = @start_date, end_date = @end_date,
-    time_zone = @time_zone, ends_at = @ends_at, age_category = @age_category,
-    min_women_on_court = @min_women_on_court, roster_min = @roster_min, roster_max = @roster_max,
-    requires_approval = @requires_approval, capacity = @capacity, pool_count = @pool_count,
-    advance_per_pool = @advance_per_pool, rules = @rules, bracket_rules = @bracket_rules,
-    ranking_rule = @ranking_rule, facility_id = @facility_id, lat = @lat, lng = @lng
-WHERE id = @id
-RETURNING *;
 
 -- name: DeleteTournamentCourts :exec
 DELETE FROM tournament_courts WHERE tournament_id = @tournament_id;
@@ -59,3 +56,7 @@ UPDATE tournaments SET status = 'cancelled' WHERE id = @id RETURNING *;
 
 -- name: DeleteTournament :exec
 DELETE FROM tournaments WHERE id = @id;
+
+-- name: ListTournamentAudience :many
+SELECT DISTINCT user_id::uuid FROM tournament_participants
+WHERE tournament_id = @tournament_id AND user_id IS NOT NULL AND user_id IS DISTINCT FROM sqlc.narg(organizer_id)::uuid;
