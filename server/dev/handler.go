@@ -36,7 +36,6 @@ func adaptBrowserSocket(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 		if token := r.URL.Query().Get("token"); token != "" {
 			r.Header.Set("Authorization", "Bearer "+token)
-			r.Header.Del("Origin")
 		}
 		next.ServeHTTP(w, r)
 	})

@@ -4,18 +4,20 @@ package main
 import (
 	"cmp"
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"log"
-	"net/http"
+	"log/slog"
 	"os"
 	"os/signal"
 	"path/filepath"
+	"strconv"
 	"syscall"
 	"time"
 
 	"sideout/dev/devdb"
+	"sideout/dev/devredis"
+	"sideout/dev/fakepush"
 	"sideout/dev/inbox"
 	"sideout/internal/app"
 	"sideout/internal/config"
@@ -24,6 +26,7 @@ import (
 func main() {
 	isTemporary := flag.Bool("temporary", false, "use an empty database that is dropped on exit, and no demo data")
 	flag.Parse()
+	slog.SetLogLoggerLevel(slog.LevelWarn)
 	if err := run(*isTemporary); err != nil {
 		log.Fatal(err)
 	}
@@ -52,12 +55,22 @@ func run(isTemporary bool) error {
 	}
 	defer mailInbox.Close()
 
-	port := cmp.Or(os.Getenv("PORT"), "8080")
-	application, err := app.New(ctx, app.Options{Now: time.Now, Config: config.Config{
+	redisURL, stopRedis, err := devredis.Start(os.Getenv("REDIS_URL"))
+	if err != nil {
+		return err
+	}
+	defer stopRedis()
+
+	port, err := strconv.Atoi(cmp.Or(os.Getenv("PORT"), "8080"))
+	if err != nil {
+		return fmt.Errorf("parse PORT: %w", err)
+	}
+	application, err := app.New(ctx, app.Options{Now: time.Now, PushGateway: fakepush.New(), Config: config.Config{
 		DatabaseURL:           databaseURL,
 		DatabasePoolSize:      8,
+		RedisURL:              redisURL,
 		UserRequestsPerSecond: 100,
-		PublicURL:             cmp.Or(os.Getenv("PUBLIC_URL"), "http://localhost:"+port),
+		PublicURL:             cmp.Or(os.Getenv("PUBLIC_URL"), fmt.Sprintf("http://localhost:%d", port)),
 		UploadDirectory:       uploadDirectory,
 		SMTP:                  mailInbox.SMTPConfig(),
 	}})
@@ -66,11 +79,6 @@ func run(isTemporary bool) error {
 	}
 	defer application.Close()
 
-	server := &http.Server{Addr: ":" + port, Handler: newDevHandler(application, mailInbox)}
-	context.AfterFunc(ctx, func() { _ = server.Close() })
-	fmt.Printf("API: http://localhost:%s\nMail inbox: http://localhost:%s/dev/inbox\n", port, port)
-	if err := server.ListenAndServe(); !errors.Is(err, http.ErrServerClosed) {
-		return err
-	}
-	return nil
+	fmt.Printf("API: http://localhost:%d\nMail inbox: http://localhost:%d/dev/inbox\n", port, port)
+	return app.Serve(ctx, port, newDevHandler(application, mailInbox))
 }

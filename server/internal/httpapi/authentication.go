@@ -34,27 +34,42 @@ func getBearerToken(r *http.Request) string {
 	return strings.TrimPrefix(r.Header.Get("Authorization"), "Bearer ")
 }
 
-// authenticateOperation requires a session unless the OpenAPI file marks the operation as public.
-func authenticateOperation(appService *service.Service, document *openapi3.T) func(http.Handler) http.Handler {
+// requireSession refuses a request without a valid bearer token, and stores its identity otherwise.
+func requireSession(appService *service.Service) func(http.Handler) http.Handler {
 	return func(next http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-			operation := findRoute(document, r).Operation
-			if operation.Security != nil && len(*operation.Security) == 0 {
-				next.ServeHTTP(w, r)
-				return
-			}
 			identity, err := appService.Authenticate(r.Context(), getBearerToken(r))
 			if err != nil {
 				writeError(w, r, err)
 				return
 			}
-			if !identity.HasProfile && !slices.Contains(tagsWithoutProfile, operation.Tags[0]) {
-				writeError(w, r, service.NewError(api.ErrorCodeProfileIncomplete, "the user has not saved a profile"))
-				return
-			}
 			next.ServeHTTP(w, r.WithContext(context.WithValue(r.Context(), identityKey{}, identity)))
 		})
 	}
+}
+
+// authenticateOperation requires a session unless the OpenAPI file marks the operation as public.
+func authenticateOperation(appService *service.Service, document *openapi3.T) func(http.Handler) http.Handler {
+	return func(next http.Handler) http.Handler {
+		authenticatedNext := requireSession(appService)(requireProfile(document, next))
+		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+			if security := findRoute(document, r).Operation.Security; security != nil && len(*security) == 0 {
+				next.ServeHTTP(w, r)
+				return
+			}
+			authenticatedNext.ServeHTTP(w, r)
+		})
+	}
+}
+
+func requireProfile(document *openapi3.T, next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		if !getIdentity(r.Context()).HasProfile && !slices.Contains(tagsWithoutProfile, findRoute(document, r).Operation.Tags[0]) {
+			writeError(w, r, service.NewError(api.ErrorCodeProfileIncomplete, "the user has not saved a profile"))
+			return
+		}
+		next.ServeHTTP(w, r)
+	})
 }
 
 // limitUserRequests limits by user, because all the phones at a venue share one IP address.

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -44,7 +45,7 @@ func writeError(w http.ResponseWriter, r *http.Request, err error) {
 		response = refusal.Response
 	} else if sizeError, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		response = api.Error{Code: api.ErrorCodeBodyTooLarge, Message: fmt.Sprintf("the body exceeds %d bytes", sizeError.Limit)}
-	} else if r.Context().Err() == nil {
+	} else if !errors.Is(r.Context().Err(), context.Canceled) {
 		slog.ErrorContext(r.Context(), "process a request", "error", err)
 	}
 

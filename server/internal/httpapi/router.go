@@ -2,8 +2,10 @@
 package httpapi
 
 import (
+	"context"
 	"fmt"
 	"net/http"
+	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/go-chi/chi/v5"
@@ -17,6 +19,9 @@ import (
 // compressionLevel is gzip's fastest; a large schedule still shrinks to about a tenth.
 const compressionLevel = 1
 
+// operationTimeout includes the time to receive an upload.
+const operationTimeout = time.Minute
+
 // handlers implements api.StrictServerInterface.
 type handlers struct {
 	api.StrictServerInterface
@@ -24,24 +29,29 @@ type handlers struct {
 }
 
 // NewRouter returns the handler of every route.
-func NewRouter(appService *service.Service, settings config.Config) (http.Handler, error) {
+func NewRouter(appService *service.Service, socketServer SocketServer, settings config.Config) (http.Handler, error) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI file: %w", err)
 	}
 
 	router := chi.NewRouter()
-	router.Use(resolveClientIP(settings.TrustedProxies), recoverPanic)
+	router.Use(logRequest, resolveClientIP(settings.TrustedProxies), recoverPanic)
 	router.Get("/openapi.yaml", serveOpenAPIDocument)
-	router.Get("/health/live", writeNoContent)
-	router.Head("/health/live", writeNoContent)
+	router.Get("/health/live", serveLiveness)
+	router.Head("/health/live", serveLiveness)
+	router.Get("/health/ready", serveReadiness(appService))
+
+	limitRequests := limitUserRequests(settings.UserRequestsPerSecond)
+	router.With(requireSession(appService), limitRequests).Get(socketPath, serveSocket(socketServer))
 
 	// A group's middleware runs after routing, so it knows which operation was requested.
 	router.Group(func(operations chi.Router) {
 		operations.Use(
+			limitDuration,
 			middleware.Compress(compressionLevel, "application/json"),
 			authenticateOperation(appService, document),
-			limitUserRequests(settings.UserRequestsPerSecond),
+			limitRequests,
 			validateRequest(document),
 		)
 		strictHandler := api.NewStrictHandlerWithOptions(&handlers{service: appService}, nil, api.StrictHTTPServerOptions{
@@ -60,11 +70,16 @@ func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
 	return middleware.ClientIPFromXFF(trustedProxies...)
 }
 
+// limitDuration cancels an operation's queries after operationTimeout.
+func limitDuration(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		ctx, cancel := context.WithTimeout(r.Context(), operationTimeout)
+		defer cancel()
+		next.ServeHTTP(w, r.WithContext(ctx))
+	})
+}
+
 func serveOpenAPIDocument(w http.ResponseWriter, _ *http.Request) {
 	w.Header().Set("Content-Type", "application/yaml")
 	_, _ = w.Write(api.Document)
-}
-
-func writeNoContent(w http.ResponseWriter, _ *http.Request) {
-	w.WriteHeader(http.StatusNoContent)
 }

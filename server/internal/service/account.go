@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"log/slog"
 
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime/types"
@@ -51,7 +52,13 @@ func (s *Service) RegisterPushToken(ctx context.Context, userID uuid.UUID, token
 	if err := v.getError(); err != nil {
 		return err
 	}
-	return s.queries.UpdateUserPushToken(ctx, database.UpdateUserPushTokenParams{ID: userID, PushToken: &token})
+	if err := s.queries.UpdateUserPushToken(ctx, database.UpdateUserPushTokenParams{ID: userID, PushToken: &token}); err != nil {
+		return err
+	}
+	if err := s.pushGateway.Register(ctx, userID, token); err != nil {
+		slog.WarnContext(ctx, "register a push token", "error", err)
+	}
+	return nil
 }
 
 func buildAccount(user database.User) api.Account {

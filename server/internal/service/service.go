@@ -19,6 +19,12 @@ type Mailer interface {
 	Send(ctx context.Context, recipient, subject, body string) error
 }
 
+// PushGateway sends push notifications through a vendor.
+type PushGateway interface {
+	Register(ctx context.Context, userID uuid.UUID, token string) error
+	Send(ctx context.Context, userID uuid.UUID, title, body string) error
+}
+
 // Broadcaster reaches the sockets of every instance. None of its methods blocks.
 type Broadcaster interface {
 	PublishMatch(messageType api.MatchMessageType, snapshot api.MatchSnapshot)
@@ -45,6 +51,7 @@ type Dependencies struct {
 	Pool        *pgxpool.Pool
 	Now         func() time.Time
 	Mailer      Mailer
+	PushGateway PushGateway
 	Broadcaster Broadcaster
 	Notifier    Notifier
 	FileStore   FileStore
@@ -58,6 +65,7 @@ type Service struct {
 	queries     *database.Queries
 	now         func() time.Time
 	mailer      Mailer
+	pushGateway PushGateway
 	broadcaster Broadcaster
 	notifier    Notifier
 	fileStore   FileStore
@@ -71,9 +79,15 @@ func New(dependencies Dependencies) *Service {
 		queries:     database.New(dependencies.Pool),
 		now:         dependencies.Now,
 		mailer:      dependencies.Mailer,
+		pushGateway: dependencies.PushGateway,
 		broadcaster: dependencies.Broadcaster,
 		notifier:    dependencies.Notifier,
 		fileStore:   dependencies.FileStore,
 		publicURL:   dependencies.PublicURL,
 	}
+}
+
+// PingDatabase returns an error unless PostgreSQL answers.
+func (s *Service) PingDatabase(ctx context.Context) error {
+	return s.pool.Ping(ctx)
 }

@@ -51,6 +51,11 @@ func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
 	return nil
 }
 
+// ListRevokedSessions returns those of sessionIDs that have ended.
+func (s *Service) ListRevokedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	return s.queries.ListMissingSessionIDs(ctx, sessionIDs)
+}
+
 func createSession(ctx context.Context, tx *transaction, email string) (*api.Session, error) {
 	user, err := tx.CreateOrGetUser(ctx, email)
 	if err != nil {

@@ -14,3 +14,7 @@ DELETE FROM sessions WHERE id = @id;
 
 -- name: DeleteSessionsUnusedSince :exec
 DELETE FROM sessions WHERE last_used_at <= @used_since;
+
+-- name: ListMissingSessionIDs :many
+SELECT checked.id::uuid FROM unnest(@ids::uuid[]) AS checked (id)
+WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = checked.id);

@@ -1,0 +1,108 @@
+package realtime
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"sideout/api"
+	"sideout/internal/service"
+)
+
+const authorisationTimeout = 10 * time.Second
+
+func (h *Hub) joinRoom(client *connection, target room) {
+	roomName := new(target.String())
+	accessVersion := h.revalidations.accessVersion.Load()
+	tournamentID, err := h.authoriseRoom(client.userID, target)
+	if refusal, isRefused := errors.AsType[*service.Error](err); isRefused {
+		client.sendRefusal(roomName, refusal.Response.Code)
+		return
+	}
+	if err != nil {
+		h.closeUnverified(err, client)
+		return
+	}
+	if !h.registry.addSubscription(client, subscription{room: target, tournamentID: tournamentID}) {
+		client.sendRefusal(roomName, api.ErrorCodeRateLimited)
+		return
+	}
+	client.sendControlMessage(api.ControlMessage{Type: api.ControlMessageTypeJoined, Room: roomName})
+
+	// A revalidation that ran during the authorisation did not see this subscription.
+	if h.revalidations.accessVersion.Load() != accessVersion {
+		h.revalidateSubscriber(client, tournamentID)
+	}
+}
+
+func (h *Hub) authoriseRoom(userID uuid.UUID, target room) (tournamentID uuid.UUID, err error) {
+	ctx, cancel := context.WithTimeout(h.backgroundContext, authorisationTimeout)
+	defer cancel()
+	if target.kind == roomKindMatch {
+		return h.authoriser.AuthoriseMatchRoom(ctx, userID, target.id)
+	}
+	return target.id, h.authoriser.AuthoriseTournamentRoom(ctx, userID, target.id)
+}
+
+// runRevalidations works through the queue on one goroutine, so that it takes one database connection at most.
+func (h *Hub) runRevalidations(ctx context.Context) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case <-h.revalidations.hasWork:
+		}
+		sessionIDs, tournamentIDs := h.revalidations.takeAll()
+		h.revalidateSessions(ctx, sessionIDs)
+		for _, tournamentID := range tournamentIDs {
+			for _, subscriber := range h.registry.listTournamentSubscribers(tournamentID) {
+				h.revalidateSubscriber(subscriber, tournamentID)
+			}
+		}
+	}
+}
+
+func (h *Hub) revalidateSessions(ctx context.Context, sessionIDs []uuid.UUID) {
+	if len(sessionIDs) == 0 {
+		return
+	}
+	ctx, cancel := context.WithTimeout(ctx, authorisationTimeout)
+	defer cancel()
+	revokedIDs, err := h.authoriser.ListRevokedSessions(ctx, sessionIDs)
+	if err != nil {
+		h.closeUnverified(err, slices.DeleteFunc(h.registry.listConnections(), func(candidate *connection) bool {
+			return !slices.Contains(sessionIDs, candidate.sessionID)
+		})...)
+		return
+	}
+	for _, revokedID := range revokedIDs {
+		h.applyEvent(event{Kind: eventKindSessionEnd, SessionID: revokedID})
+	}
+}
+
+func (h *Hub) revalidateSubscriber(subscriber *connection, tournamentID uuid.UUID) {
+	_, err := h.authoriseRoom(subscriber.userID, room{roomKindTournament, tournamentID})
+	if refusal, isRefused := errors.AsType[*service.Error](err); isRefused {
+		isUnderTournament := func(held subscription) bool { return held.tournamentID == tournamentID }
+		for _, ended := range h.registry.removeSubscriptions(subscriber, isUnderTournament) {
+			subscriber.sendRefusal(new(ended.room.String()), refusal.Response.Code)
+		}
+	} else if err != nil {
+		h.closeUnverified(err, subscriber)
+	}
+}
+
+// closeUnverified closes sockets whose access could not be checked. Their clients reconnect and join again.
+func (h *Hub) closeUnverified(cause error, clients ...*connection) {
+	if h.backgroundContext.Err() == nil {
+		slog.Warn("closing sockets whose access could not be checked", "socketCount", len(clients), "error", cause)
+	}
+	for _, client := range clients {
+		h.registry.removeConnection(client)
+		client.requestClose(closeCodeTryAgain)
+	}
+}
