@@ -3,6 +3,7 @@ export { CourtArtwork, CourtIllustration } from './court-artwork';
 export { Mark } from './mark';
 export { MatchCard } from './match-card';
 export * from './match-labels';
+export { ResultCard } from './result-card';
 export { SetPips } from './set-pips';
 export { StandingsLegend, StandingsTable } from './standings-table';
 export { MatchStatusTag, TournamentStatusTag } from './status-tags';
