@@ -80,6 +80,12 @@ export function formatVenueDay(timestamp: string, now: number = Date.now()): str
   return formatRelativeDate(getVenueDate(timestamp), venueToday);
 }
 
+/** "15:00" on the venue's current day, otherwise "Sat 15:00". */
+export function formatVenueStart(timestamp: string, now: number = Date.now()): string {
+  const isToday = getVenueDate(timestamp) === getVenueDate(toVenueTimestamp(now, timestamp));
+  return moment.parseZone(timestamp).format(isToday ? 'HH:mm' : 'ddd HH:mm');
+}
+
 /** "20 s", "38 min", "1 h 10 min" or "3 days". Negative values count as zero. */
 export function formatDuration(milliseconds: number): string {
   const duration = moment.duration(Math.max(0, milliseconds));

@@ -17,9 +17,18 @@ export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined 
   return hasErrorCode(query.error, 'not_found', 'match_not_found') ? undefined : query.data;
 }
 
-type QueryContentProps<Data> = {
-  query: QueryState<Data>;
-  skeleton?: ReactNode;
+type QueryPlaceholderProps<Data> = { query: QueryState<Data>; skeleton?: ReactNode };
+
+/** Renders the error or the skeleton of a query that has no data to show. */
+export function QueryPlaceholder<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+}: QueryPlaceholderProps<Data>) {
+  if (!query.error) return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  return <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />;
+}
+
+type QueryContentProps<Data> = QueryPlaceholderProps<Data> & {
   /** Set to false for a nested query, so that a screen shows one banner. */
   hasBanner?: boolean;
   children: (data: Data) => ReactNode;
@@ -28,21 +37,16 @@ type QueryContentProps<Data> = {
 /** Renders a query's data (under a banner when it may be stale), its error, or a skeleton. */
 export function QueryContent<Data>({
   query,
-  skeleton = <ListSkeleton />,
+  skeleton,
   hasBanner = true,
   children,
 }: QueryContentProps<Data>) {
   const data = getVisibleData(query);
-  if (data !== undefined) {
-    return (
-      <>
-        {hasBanner && <ConnectionBanner error={query.error} />}
-        {children(data)}
-      </>
-    );
-  }
-  if (query.error) {
-    return <ErrorState error={query.error} isRetrying={query.isFetching} onRetry={query.refetch} />;
-  }
-  return <SkeletonGroup>{skeleton}</SkeletonGroup>;
+  if (data === undefined) return <QueryPlaceholder query={query} skeleton={skeleton} />;
+  return (
+    <>
+      {hasBanner && <ConnectionBanner error={query.error} />}
+      {children(data)}
+    </>
+  );
 }

@@ -10,6 +10,8 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { useGoBack } from './use-go-back';
 
+export const SCREEN_HEADER_HEIGHT = 68;
+
 export type ScreenHeaderProps = {
   title: string;
   /** Set when the title is a name that a user typed. */
@@ -66,5 +68,9 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 68, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  header: {
+    minHeight: SCREEN_HEADER_HEIGHT,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.md,
+  },
 });

@@ -4,6 +4,7 @@ export { Mark } from './mark';
 export { MatchCard } from './match-card';
 export * from './match-labels';
 export { ResultCard } from './result-card';
+export { describeSets } from './rules-labels';
 export { SetPips } from './set-pips';
 export { StandingsLegend, StandingsTable } from './standings-table';
 export { MatchStatusTag, TournamentStatusTag } from './status-tags';

@@ -31,6 +31,12 @@ export function getStageName({ bracket, poolName = '' }: Pick<Match, 'bracket' |
   return translateRound('match', bracket);
 }
 
+/** "SF 1" or "Final": the form that the placeholders of later rounds refer to. */
+export function getShortStageName(bracket: BracketPosition): string {
+  if (bracket.isThirdPlace) return translate('labels.bracket.thirdPlace');
+  return translateRound('shortMatch', bracket);
+}
+
 function getSourceName(source: SlotSource, { roundCount }: BracketPosition): string {
   const { type, rank = 1, poolName = '', round = 1, slot } = source;
   if (type === 'pool_rank') return `${formatOrdinal(rank)} ${getPoolName(poolName)}`;

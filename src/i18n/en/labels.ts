@@ -44,6 +44,7 @@ export const labelsStrings = {
   },
   resultType: { played: 'Played', forfeit: 'Forfeit', retired: 'Retired' },
   bestOf: { one: 'One set', other: 'Best of %{count}' },
+  setFormat: { one: 'One set to %{setPoints}', other: 'Best of %{count}, sets to %{setPoints}' },
   womenQuota: { one: '1+ woman', other: '%{count}+ women' },
   openSpots: { zero: 'Full', one: '1 spot left', other: '%{count} spots left' },
   playerCount: { one: '1 player', other: '%{count} players' },

@@ -1,1 +1,37 @@
-export const liveMatchStrings = {};
+export const liveMatchStrings = {
+  title: 'Match',
+  staleScore: 'Reconnecting. This score may be behind.',
+  teamScore: '%{team} %{score}',
+  callout: {
+    timeout: 'Timeout %{seconds} s',
+    setWon: 'Set won',
+    matchWon: 'Match won',
+    winner: 'Winner',
+  },
+  leadChart: {
+    title: 'Lead, point by point',
+    empty: 'The chart starts with the first point.',
+    level: 'Level',
+    lead: '%{team} ahead by %{count}',
+    description: 'Lead, point by point. %{lead}',
+  },
+  result: {
+    awaitingConfirmation: 'This result counts once it is confirmed.',
+    disputed: 'A captain disputed this result. The organizer decides.',
+    forfeit: '%{team} forfeited this match.',
+    bothForfeit: 'Both teams forfeited this match.',
+    retired: '%{team} retired during this match.',
+  },
+  pointLog: 'See every point',
+  tournamentLink: 'Pools, bracket and matches',
+  dashboardLink: 'Manage in the dashboard',
+  scorer: 'Scored by %{name}',
+  actions: {
+    startScoring: 'Start scoring',
+    continueScoring: 'Continue scoring',
+    teamsUnknown: 'You can score once both teams are known.',
+    confirm: 'Confirm or dispute',
+    dispute: 'Dispute result',
+    review: 'Review dispute',
+  },
+};

@@ -1,0 +1,44 @@
+import { useRouter, type Href } from 'expo-router';
+
+import type { MatchDetail } from '@/api';
+import { Button, type ButtonProps } from '@/components/ui';
+import { translate } from '@/i18n';
+
+type MatchAction = Omit<ButtonProps, 'onPress'> & { href: Href };
+
+/** Returns the one job that the user has in this match, if any. */
+export function getMatchAction(detail: MatchDetail): MatchAction | undefined {
+  const { match, isOrganizer, isScorer, isConfirmer, isCaptain } = detail;
+  const { status } = match.snapshot;
+
+  if (isScorer && (status === 'scheduled' || status === 'live')) {
+    const name = status === 'live' ? 'continueScoring' : 'startScoring';
+    return {
+      label: translate(`liveMatch.actions.${name}`),
+      href: `/matches/${match.id}/console`,
+      disabled: !match.homeTeam || !match.awayTeam,
+      disabledReason: translate('liveMatch.actions.teamsUnknown'),
+    };
+  }
+  if (isOrganizer && status === 'disputed') {
+    return { label: translate('liveMatch.actions.review'), href: `/matches/${match.id}/review` };
+  }
+  if (isConfirmer && status === 'awaiting_confirmation') {
+    return { label: translate('liveMatch.actions.confirm'), href: `/matches/${match.id}/confirm` };
+  }
+  // An undo after the last set returns a match to live, and its result can still be disputed.
+  const isReopened = status === 'live' && match.snapshot.endedAt !== undefined;
+  if (isCaptain && (status === 'awaiting_confirmation' || isReopened)) {
+    return {
+      label: translate('liveMatch.actions.dispute'),
+      variant: 'secondary',
+      href: `/matches/${match.id}/confirm`,
+    };
+  }
+  return undefined;
+}
+
+export function MatchActionButton({ action: { href, ...buttonProps } }: { action: MatchAction }) {
+  const router = useRouter();
+  return <Button {...buttonProps} onPress={() => router.push(href)} />;
+}
