@@ -1,6 +1,9 @@
 package rules
 
-import "time"
+import (
+	"slices"
+	"time"
+)
 
 // AgeCategory restricts the age that a player has on a tournament's start date.
 type AgeCategory string
@@ -30,7 +33,7 @@ const (
 	PlayerFailureTooYoung         PlayerFailure = "too_young"
 	PlayerFailureBirthDateMissing PlayerFailure = "birth_date_missing"
 	PlayerFailureGenderMissing    PlayerFailure = "gender_missing"
-	PlayerFailureAlreadyEnrolled  PlayerFailure = "already_enrolled"
+	PlayerFailureInOtherTeam      PlayerFailure = "in_other_team"
 )
 
 const genderFemale = "female"
@@ -46,24 +49,34 @@ type EligibilityRules struct {
 
 // Player is one selected player. A guest's BirthDate and Gender are zero until the captain enters them.
 type Player struct {
-	BirthDate       time.Time
-	Gender          string
-	IsInAnotherTeam bool
+	BirthDate     time.Time
+	Gender        string
+	IsInOtherTeam bool
 }
 
 // Eligibility is the result of every check on a selection of players.
 type Eligibility struct {
 	// PlayerFailures has one element for each player, in the order of the selection.
-	PlayerFailures   [][]PlayerFailure
-	WomenCount       int
-	IsRosterSizeMet  bool
-	IsWomenQuotaMet  bool
-	HasPlayerFailure bool
+	PlayerFailures  [][]PlayerFailure
+	WomenCount      int
+	IsRosterSizeMet bool
+	IsWomenQuotaMet bool
 }
 
 // IsEligible reports whether every check passed.
 func (e Eligibility) IsEligible() bool {
-	return e.IsRosterSizeMet && e.IsWomenQuotaMet && !e.HasPlayerFailure
+	return e.IsRosterSizeMet && e.IsWomenQuotaMet && len(slices.Concat(e.PlayerFailures...)) == 0
+}
+
+// CountFailures returns how many of the players' failures are among reasons.
+func (e Eligibility) CountFailures(reasons ...PlayerFailure) int {
+	failureCount := 0
+	for _, failure := range slices.Concat(e.PlayerFailures...) {
+		if slices.Contains(reasons, failure) {
+			failureCount++
+		}
+	}
+	return failureCount
 }
 
 // CheckEligibility checks players against a tournament's constraints.
@@ -80,11 +93,10 @@ func CheckEligibility(constraints EligibilityRules, players []Player) Eligibilit
 		if player.Gender == "" && !result.IsWomenQuotaMet {
 			failures = append(failures, PlayerFailureGenderMissing)
 		}
-		if player.IsInAnotherTeam {
-			failures = append(failures, PlayerFailureAlreadyEnrolled)
+		if player.IsInOtherTeam {
+			failures = append(failures, PlayerFailureInOtherTeam)
 		}
 		result.PlayerFailures = append(result.PlayerFailures, failures)
-		result.HasPlayerFailure = result.HasPlayerFailure || len(failures) > 0
 	}
 	return result
 }

@@ -128,8 +128,8 @@ func TestGuestNeedsAGenderOnlyWhileTheQuotaIsNotMet(t *testing.T) {
 func TestPlayerInAnotherTeamIsNotEligible(t *testing.T) {
 	t.Parallel()
 
-	actual := rules.CheckEligibility(buildOpenEligibilityRules(), []rules.Player{{}, {IsInAnotherTeam: true}})
+	actual := rules.CheckEligibility(buildOpenEligibilityRules(), []rules.Player{{}, {IsInOtherTeam: true}})
 
-	assert.Equal(t, [][]rules.PlayerFailure{nil, {rules.PlayerFailureAlreadyEnrolled}}, actual.PlayerFailures)
+	assert.Equal(t, [][]rules.PlayerFailure{nil, {rules.PlayerFailureInOtherTeam}}, actual.PlayerFailures)
 	assert.False(t, actual.IsEligible())
 }

@@ -10,8 +10,13 @@ LEFT JOIN team_members ON team_members.team_id = teams.id AND team_members.user_
 WHERE enrolments.tournament_id = @tournament_id AND enrolments.status <> 'withdrawn'
 ORDER BY enrolments.enrolment_order;
 
--- name: GetEnrolmentTournamentID :one
-SELECT tournament_id FROM enrolments WHERE id = @id;
+-- name: GetAccessibleEnrolmentTournamentID :one
+SELECT tournament_id FROM enrolments WHERE id = @id AND has_tournament_access(tournament_id, @user_id::uuid);
+
+-- name: IsTeamEnrolled :one
+SELECT EXISTS (
+    SELECT FROM enrolments WHERE tournament_id = @tournament_id AND team_id = @team_id AND status <> 'withdrawn'
+);
 
 -- name: ListUsersEnrolledWithOtherTeams :many
 SELECT enrolment_players.user_id::uuid
@@ -27,11 +32,10 @@ SELECT EXISTS (
 );
 
 -- name: InsertEnrolment :one
--- A team that withdrew enrols again at the end of the order. Returns no row if the team is enrolled.
+-- A team that withdrew enrols again at the end of the order.
 INSERT INTO enrolments (tournament_id, team_id, status) VALUES (@tournament_id, @team_id, @status)
 ON CONFLICT (tournament_id, team_id) DO UPDATE
 SET status = excluded.status, enrolment_order = DEFAULT, created_at = DEFAULT
-WHERE enrolments.status = 'withdrawn'
 RETURNING id;
 
 -- name: InsertOrganizerTeams :exec
