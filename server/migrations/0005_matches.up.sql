@@ -9,6 +9,8 @@ CREATE TABLE pools (
 CREATE TABLE pool_teams (
     pool_id uuid NOT NULL REFERENCES pools ON DELETE CASCADE,
     team_id uuid NOT NULL REFERENCES teams,
+    -- True for a team withdrawn before its pool ended. One withdrawn later keeps its bracket slot and forfeits there.
+    has_lost_seeding boolean NOT NULL DEFAULT false,
     PRIMARY KEY (pool_id, team_id)
 );
 
