@@ -1,6 +1,12 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium, PHONE_VIEWPORT, PREVIEW_URL } from './e2e/support/environment';
+import {
+  API_PORT,
+  API_URL,
+  findChromium,
+  PHONE_VIEWPORT,
+  PREVIEW_URL,
+} from './e2e/support/environment';
 
 export default defineConfig({
   globalSetup: './e2e/support/global-setup.ts',
@@ -19,6 +25,14 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: 'go -C server run ./dev -temporary',
+    env: { PORT: String(API_PORT), PUBLIC_URL: API_URL, LOG_LEVEL: 'error' },
+    url: `${API_URL}/health/live`,
+    timeout: 600_000,
+    // The server drops its temporary database when it is interrupted.
+    gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },

@@ -1,4 +1,4 @@
-import type { BrowserContext, WebSocketRoute } from '@playwright/test';
+import type { BrowserContext, Page, WebSocketRoute } from '@playwright/test';
 
 import { API_PORT } from './environment';
 
@@ -32,4 +32,15 @@ export async function controlConnection(context: BrowserContext): Promise<Connec
       await context.unroute(isApiUrl);
     },
   };
+}
+
+/** Leaves API requests under `pathPrefix` unanswered, for a loading state, until it is released. */
+export async function holdRequests(page: Page, pathPrefix: string): Promise<() => void> {
+  let releaseRequests = () => {};
+  const released = new Promise<void>((resolve) => (releaseRequests = resolve));
+  await page.route(
+    (url) => isApiUrl(url) && url.pathname.startsWith(pathPrefix),
+    (route) => released.then(() => route.fallback()),
+  );
+  return releaseRequests;
 }

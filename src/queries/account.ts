@@ -90,8 +90,12 @@ export function useDeletionPreviewQuery() {
   });
 }
 
-export function useDeleteAccountMutation() {
+/** `onDeleted` runs even though ending the session unmounts the caller. */
+export function useDeleteAccountMutation(onDeleted: () => void) {
   const api = useApi();
   const endSession = useSession((state) => state.endSession);
-  return useMutation({ mutationFn: () => api.DELETE('/me'), onSuccess: endSession });
+  return useMutation({
+    mutationFn: () => api.DELETE('/me'),
+    onSuccess: () => endSession().then(onDeleted),
+  });
 }

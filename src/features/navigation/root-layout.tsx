@@ -41,6 +41,7 @@ export function RootLayout() {
           </Stack.Protected>
           <Stack.Protected guard={!isSignedIn}>
             <Stack.Screen name="sign-in" />
+            <Stack.Screen name="sign-in-code" />
           </Stack.Protected>
         </Stack>
         <ToastHost />

@@ -1,1 +1,24 @@
-export const signInStrings = {};
+export const signInStrings = {
+  tagline: 'Find a tournament, bring your team, and follow every point.',
+  inviteWaiting: 'Sign in, and your invite opens right away.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  emailRequired: 'Enter your e-mail address',
+  emailInvalid: 'Enter an address like you@example.com',
+  sendCode: 'Send my code',
+  tryAgain: 'Try again',
+  noPassword: 'No password. We e-mail you a six-digit code.',
+  locked: 'Too many wrong codes. Try again in %{duration}.',
+  rateLimited: 'You’ve asked for a lot of codes. Try again in %{duration}.',
+  code: {
+    title: 'Check your e-mail',
+    sentTo: 'We sent a six-digit code to',
+    label: 'Code',
+    hint: 'It works for 10 minutes. Not there? Look in your spam folder.',
+    incomplete: 'Enter all six digits',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in %{duration}',
+    resent: 'New code sent',
+  },
+};

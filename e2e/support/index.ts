@@ -1,0 +1,12 @@
+export { expect } from '@playwright/test';
+
+export { unwrap } from '@/api/client';
+
+export * from './capture';
+export * from './connection';
+export * from './environment';
+export * from './fixtures';
+export * from './matches';
+export * from './sign-in';
+export * from './tournaments';
+export * from './users';
