@@ -125,3 +125,8 @@ export function getWeekdayNames(): string[] {
 export function formatOrdinal(value: number): string {
   return moment.localeData().ordinal(value);
 }
+
+/** Trims, lower-cases and removes accents, so that a search matches text as people type it. */
+export function foldText(text: string): string {
+  return text.trim().normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+}

@@ -31,6 +31,7 @@ export { Sheet } from './sheet';
 export { ListSkeleton, Skeleton, SkeletonGroup } from './skeleton';
 export { Slider } from './slider';
 export { Column, Row } from './stack';
+export { Statistic } from './statistic';
 export { StepProgress } from './step-progress';
 export { SwitchRow } from './switch-row';
 export { Dot, Tag } from './tag';

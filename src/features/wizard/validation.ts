@@ -22,7 +22,12 @@ export type WizardErrors = Record<string, string | undefined>;
 
 export const MAX_COURT_COUNT = 32;
 const MAX_DAY_COUNT = 31;
-const RULES_FIELDS = ['setPoints', 'decidingSetPoints', 'timeoutsPerSet', 'timeoutSeconds'] as const;
+const RULES_FIELDS = [
+  'setPoints',
+  'decidingSetPoints',
+  'timeoutsPerSet',
+  'timeoutSeconds',
+] as const;
 
 export const ROSTER_RANGE = { min: 1, max: 30 };
 export const CAPACITY_RANGE = { min: 2, max: 128 };
@@ -73,7 +78,8 @@ function findNameError(name: string): string | undefined {
 
 function findDatesError({ dates }: WizardValues, saved?: Tournament): string | undefined {
   if (!dates) return undefined;
-  const dayCount = parseCalendarDate(dates.endDate).diff(parseCalendarDate(dates.startDate), 'days') + 1;
+  const dayCount =
+    parseCalendarDate(dates.endDate).diff(parseCalendarDate(dates.startDate), 'days') + 1;
   if (dayCount > MAX_DAY_COUNT) return translate('wizard.basics.tooLong', { limit: MAX_DAY_COUNT });
   const isInPast = dates.endDate < getToday() && dates.endDate !== saved?.settings.endDate;
   return isInPast ? translate('wizard.basics.inPast') : undefined;
@@ -88,7 +94,8 @@ function findFormatErrors(values: WizardValues, saved?: Tournament): WizardError
   if (capacity < confirmedCount) {
     return { capacity: translate('wizard.format.belowConfirmed', { count: confirmedCount }) };
   }
-  return findPoolFormatErrors(capacity, values);
+  // A running tournament's pools were sized for its confirmed teams, not for `capacity`.
+  return saved?.status === 'running' ? {} : findPoolFormatErrors(capacity, values);
 }
 
 /** Checks the values that are present. `saved` is the tournament being edited, if any. */

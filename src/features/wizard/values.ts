@@ -4,12 +4,7 @@ import { suggestPoolCount } from '@/components/volleyball/pool-format';
 
 export type RulesNumberField = Exclude<keyof MatchRules, 'bestOf'>;
 type NumberField =
-  | 'rosterMin'
-  | 'rosterMax'
-  | 'minWomenOnCourt'
-  | 'capacity'
-  | 'poolCount'
-  | 'advancePerPool';
+  'rosterMin' | 'rosterMax' | 'minWomenOnCourt' | 'capacity' | 'poolCount' | 'advancePerPool';
 
 /** A number is null while its input is empty. */
 export type RulesValues = Pick<MatchRules, 'bestOf'> & Record<RulesNumberField, number | null>;
@@ -44,7 +39,13 @@ interface DisciplineDefaults {
 }
 
 export const DISCIPLINE_DEFAULTS: Record<Discipline, DisciplineDefaults> = {
-  indoor6: { surface: 'indoor', playersOnCourt: 6, rules: INDOOR_RULES, rosterMin: 6, rosterMax: 14 },
+  indoor6: {
+    surface: 'indoor',
+    playersOnCourt: 6,
+    rules: INDOOR_RULES,
+    rosterMin: 6,
+    rosterMax: 14,
+  },
   beach2: { surface: 'sand', playersOnCourt: 2, rules: OUTDOOR_RULES, rosterMin: 2, rosterMax: 3 },
   beach3: { surface: 'sand', playersOnCourt: 3, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 5 },
   beach4: { surface: 'sand', playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 4, rosterMax: 6 },

@@ -10,6 +10,7 @@ import { liveMatchStrings } from './live-match';
 import { locationStrings } from './location';
 import { myGamesStrings } from './my-games';
 import { navigationStrings } from './navigation';
+import { poolFormatStrings } from './pool-format';
 import { profileStrings } from './profile';
 import { resultsStrings } from './results';
 import { signInStrings } from './sign-in';
@@ -30,6 +31,7 @@ export const en = {
   location: locationStrings,
   myGames: myGamesStrings,
   navigation: navigationStrings,
+  poolFormat: poolFormatStrings,
   profile: profileStrings,
   results: resultsStrings,
   signIn: signInStrings,

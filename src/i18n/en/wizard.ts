@@ -44,6 +44,8 @@ export const wizardStrings = {
     namePlaceholder: 'Summer Beach Open',
     discipline: 'Discipline',
     dates: 'Dates',
+    lastDay: 'Last day',
+    firstDayLocked: 'The first day is locked to %{date}: the schedule starts on it.',
     tooLong: 'A tournament can last %{limit} days at most',
     inPast: 'These dates have passed',
     visibility: 'Who can find it',

@@ -1,11 +1,12 @@
 import {
+  DateField,
   DateRangeField,
   Field,
   SegmentedControl,
   Select,
   TextField,
 } from '@/components/ui';
-import { getToday, translate } from '@/i18n';
+import { formatDate, getToday, translate } from '@/i18n';
 
 import { changeDiscipline } from '../values';
 import { StepHeading } from './step-heading';
@@ -20,7 +21,6 @@ const VISIBILITIES = [
 
 export function BasicsStep({ values, errors, saved, onChange }: StepProps) {
   const disciplineLock = getLockReason(saved, 'discipline');
-  const datesLock = getLockReason(saved, 'startDate');
   const timeZoneLock = getLockReason(saved, 'timeZone');
 
   return (
@@ -50,15 +50,7 @@ export function BasicsStep({ values, errors, saved, onChange }: StepProps) {
         disabled={Boolean(disciplineLock)}
         onChange={(discipline) => onChange(changeDiscipline(values, discipline))}
       />
-      <DateRangeField
-        label={translate('wizard.basics.dates')}
-        value={values.dates}
-        minDate={getToday()}
-        hint={datesLock}
-        error={errors.startDate ?? errors.endDate}
-        disabled={Boolean(datesLock)}
-        onChange={(dates) => onChange({ dates })}
-      />
+      <DatesField values={values} errors={errors} saved={saved} onChange={onChange} />
       <Field
         label={translate('wizard.basics.visibility')}
         hint={translate(`wizard.basics.visibilityHint.${values.visibility}`)}
@@ -82,5 +74,31 @@ export function BasicsStep({ values, errors, saved, onChange }: StepProps) {
         onChange={(timeZone) => onChange({ timeZone })}
       />
     </>
+  );
+}
+
+/** Once the first day is locked, only the last day can move. */
+function DatesField({ values: { dates }, errors, saved, onChange }: StepProps) {
+  const error = errors.startDate ?? errors.endDate;
+  if (dates && getLockReason(saved, 'startDate')) {
+    return (
+      <DateField
+        label={translate('wizard.basics.lastDay')}
+        value={dates.endDate}
+        minDate={dates.startDate}
+        hint={translate('wizard.basics.firstDayLocked', { date: formatDate(dates.startDate) })}
+        error={error}
+        onChange={(endDate) => onChange({ dates: { ...dates, endDate } })}
+      />
+    );
+  }
+  return (
+    <DateRangeField
+      label={translate('wizard.basics.dates')}
+      value={dates}
+      minDate={getToday()}
+      error={error}
+      onChange={(changedDates) => onChange({ dates: changedDates })}
+    />
   );
 }

@@ -27,13 +27,12 @@ export function FormatStep({ values, errors, saved, onChange }: StepProps) {
           hint={translate('wizard.format.capacityHint')}
           value={values.capacity}
           error={errors.capacity}
-          disabled={Boolean(getLockReason(saved, 'capacity'))}
           onChange={(capacity) =>
             onChange(lockReason ? { capacity } : changeCapacity(values, capacity))
           }
         />
         <PoolFormatSteppers
-          teamCount={values.capacity ?? CAPACITY_RANGE.min}
+          teamCount={(lockReason ? saved?.confirmedCount : values.capacity) ?? CAPACITY_RANGE.min}
           format={values}
           errors={errors}
           disabled={Boolean(lockReason)}

@@ -35,7 +35,9 @@ export function RulesStep({ values, errors, saved, onChange }: StepProps) {
     <>
       <StepHeading
         title={translate('wizard.rules.title')}
-        intro={translate(saved ? 'wizard.rules.editIntro' : `wizard.rules.intro.${defaults.surface}`)}
+        intro={translate(
+          saved ? 'wizard.rules.editIntro' : `wizard.rules.intro.${defaults.surface}`,
+        )}
         lockReason={lockReason}
       />
       <RulesFields

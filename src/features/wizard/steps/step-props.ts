@@ -23,5 +23,7 @@ const ELIGIBILITY_FIELDS: readonly FieldName[] = [
 /** Returns why `field` can no longer change, or undefined when it can. */
 export function getLockReason(saved: Tournament | undefined, field: FieldName): string | undefined {
   if (!saved?.lockedFields.includes(field)) return undefined;
-  return translate(`wizard.locked.${ELIGIBILITY_FIELDS.includes(field) ? 'enrolment' : 'schedule'}`);
+  return translate(
+    `wizard.locked.${ELIGIBILITY_FIELDS.includes(field) ? 'enrolment' : 'schedule'}`,
+  );
 }
