@@ -32,7 +32,13 @@ type Response struct {
 
 // NewClient returns a client that sends token, which may be empty.
 func (s *Server) NewClient(token string) *Client {
-	return &Client{Token: token, t: s.t, baseURL: s.URL}
+	return NewClient(s.t, s.URL, token)
+}
+
+// NewClient returns a client of the server at baseURL, which need not run in this process.
+func NewClient(tb testing.TB, baseURL, token string) *Client {
+	tb.Helper()
+	return &Client{Token: token, t: tb, baseURL: baseURL}
 }
 
 // Get sends a GET request.

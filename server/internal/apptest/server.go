@@ -28,6 +28,7 @@ type Server struct {
 	URL         string
 	Inbox       *inbox.Inbox
 	PushGateway *fakepush.Gateway
+	Settings    config.Config
 
 	t           testing.TB
 	clockOffset atomic.Int64
@@ -62,6 +63,7 @@ func Start(tb testing.TB, overrides ...func(*config.Config)) *Server {
 	for _, override := range overrides {
 		override(&settings)
 	}
+	server.Settings = settings
 	server.App, err = app.New(tb.Context(), app.Options{
 		Config: settings, Now: server.Now, PushGateway: server.PushGateway, TaskPollInterval: 50 * time.Millisecond,
 	})
