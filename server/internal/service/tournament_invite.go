@@ -52,16 +52,6 @@ func (s *Service) OpenTournamentInvite(ctx context.Context, userID uuid.UUID, ty
 	})
 }
 
-// GetInvitedTournament returns what anyone who holds typedCode may see without signing in.
-func (s *Service) GetInvitedTournament(ctx context.Context, typedCode string) (api.TournamentSummary, error) {
-	code, err := parseInviteCode(typedCode)
-	if err != nil {
-		return api.TournamentSummary{}, err
-	}
-	row, err := s.queries.GetTournamentWithVenueByInviteCode(ctx, code)
-	return buildTournamentSummary(row.Tournament, row.Facility), replaceNoRows(err, newInviteNotFoundError())
-}
-
 func (s *Service) buildTournamentInvite(code string) api.Invite {
 	return api.Invite{Code: code, URL: s.publicURL + "/invite/" + code}
 }
