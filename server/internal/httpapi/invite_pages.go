@@ -5,6 +5,8 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
+	"strings"
+	"unicode"
 
 	"github.com/go-chi/chi/v5"
 
@@ -35,8 +37,8 @@ func registerInvitePages(router chi.Router, appService *service.Service, setting
 
 func (p invitePages) newHandler(loadPage func(ctx context.Context, code string) (invitepage.Page, error)) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
-		// A malformed code becomes empty, which the service refuses like an unknown one.
-		code, _ := rules.NormaliseInviteCode(chi.URLParam(r, "code"))
+		// A link copied from a sentence may end in punctuation. A malformed code becomes empty, and is not found.
+		code, _ := rules.NormaliseInviteCode(strings.TrimRightFunc(chi.URLParam(r, "code"), unicode.IsPunct))
 		page, err := loadPage(r.Context(), code)
 		if err != nil {
 			p.writeErrorPage(w, r, err)

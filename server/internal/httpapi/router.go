@@ -41,6 +41,8 @@ func NewRouter(appService *service.Service, socketServer SocketServer, settings 
 	router.Get("/health/live", serveLiveness)
 	router.Head("/health/live", serveLiveness)
 	router.Get("/health/ready", serveReadiness(appService))
+	registerAppLinks(router, settings.AppLinks)
+	registerInvitePages(router.With(limitDuration), appService, settings)
 
 	limitRequests := limitUserRequests(settings.UserRequestsPerSecond)
 	router.With(requireSession(appService), limitRequests).Get(socketPath, serveSocket(socketServer))
@@ -52,6 +54,7 @@ func NewRouter(appService *service.Service, socketServer SocketServer, settings 
 			middleware.Compress(compressionLevel, "application/json"),
 			authenticateOperation(appService, document),
 			limitRequests,
+			limitFailedInviteLookups(writeError),
 			validateRequest(document),
 		)
 		strictHandler := api.NewStrictHandlerWithOptions(&handlers{service: appService}, nil, api.StrictHTTPServerOptions{
