@@ -1,1 +1,116 @@
-export const consoleStrings = {};
+export const consoleStrings = {
+  title: 'Scoring',
+  leave: 'Leave scoring',
+  swapHalves: 'Swap the teams’ sides',
+  point: 'Point %{team}',
+  pointCount: { one: '1 point', other: '%{count} points' },
+  score: '%{firstTeam} %{firstPoints}, %{secondTeam} %{secondPoints}',
+  bannerFor: '%{banner}, %{team}',
+  setWon: 'Set won',
+  matchWon: 'Match won',
+  endSet: 'End set',
+  sendResult: 'Send result',
+  storageError: 'Can’t save on this phone. Free up space and keep the app open.',
+  sync: { synced: 'Synced', offline: 'Offline', pending: 'Pending %{count}' },
+  firstServe: {
+    title: 'Change serve',
+    label: 'Change serve: %{team} to serve first',
+    detail: '%{team} to serve first',
+  },
+  sideSwitch: { title: 'Switch sides', keep: 'Keep the sides as they are' },
+  timeout: {
+    title: 'Timeout',
+    label: 'Timeout %{team}',
+    remaining: { zero: 'None left', one: '1 left', other: '%{count} left' },
+    setOver: 'Set over',
+    countdown: 'Timeout %{team}, %{seconds} seconds left',
+  },
+  undo: {
+    title: 'Undo',
+    label: 'Undo: %{target}',
+    nothing: 'Nothing yet',
+    setEnd: 'End of set',
+    firstServe: 'Serve %{team}',
+  },
+  leaving: {
+    title: 'Leave this match?',
+    message: 'The score is kept on this phone. Pick it up again from My games.',
+    confirm: 'Leave',
+    stay: 'Keep scoring',
+    unsentTitle: 'Send the result first?',
+    unsentMessage: 'The match is won, but it only counts once you send the result.',
+    withoutSending: 'Leave without sending',
+  },
+  summary: {
+    title: 'Result',
+    unsentTag: 'Not sent',
+    unsent: {
+      title: 'Result not sent yet',
+      message: 'It is kept on this phone and goes by itself when Sideout is open with a signal.',
+    },
+    awaiting: {
+      title: 'Result sent',
+      message: 'It counts once it is confirmed, or after 24 hours without an answer.',
+    },
+    disputed: {
+      title: 'Result disputed',
+      message: 'The organizer will look at every point and decide.',
+    },
+    final: { title: 'Result confirmed', message: 'It now counts. Thanks for scoring.' },
+    seePoints: 'See every point',
+    reopen: 'Correct the score',
+    reopenDetail: 'Reopens the last set, so you can undo points',
+    confirm: 'Confirm result',
+  },
+  refusals: {
+    another_scorer_active: {
+      title: 'Another scorer is active',
+      message: 'To score on this phone, ask the organizer to hand over scoring.',
+    },
+    not_scorer: {
+      title: 'You’re not the scorer',
+      message: 'Ask the organizer to assign this match to you.',
+    },
+    match_closed: {
+      title: 'This match is closed',
+      message: 'Its result is in, and only the organizer can change it.',
+    },
+    tournament_cancelled: {
+      title: 'Tournament cancelled',
+      message: 'The organizer cancelled it, so its matches can’t be scored.',
+    },
+    teams_unknown: {
+      title: 'Teams not known yet',
+      message: 'Scoring opens when the earlier results are confirmed. This needs a signal.',
+    },
+    match_discarded: {
+      title: 'No longer on the schedule',
+      message: 'The organizer removed this match. Show them this score, so they can type it in.',
+    },
+    log_rejected: {
+      title: 'Your points didn’t count',
+      message: 'The match was reset or changed elsewhere, so this phone’s points were set aside.',
+    },
+  },
+  refusalActions: {
+    continue: 'Continue',
+    waitingForScore: 'Waiting for a signal to get the current score.',
+    watchLive: 'See the match',
+    openDashboard: 'Open dashboard',
+    continueFrom: 'Continue from %{score}',
+    dismiss: 'Dismiss this score',
+    dismissConfirm: 'Dismiss',
+    dismissTitle: 'Dismiss %{match}?',
+    dismissMessage: 'This phone holds the only copy of the score.',
+  },
+  rejectedLog: {
+    title: 'This phone had %{scores}',
+    message: 'Nothing is thrown away: the organizer gets these points and can use them.',
+  },
+  unavailable: {
+    title: 'Match not found',
+    message: 'It may have been removed from the schedule.',
+    offlineMessage: 'This match isn’t saved on your phone yet. Connect once, then score offline.',
+    myGames: 'Go to My games',
+  },
+};

@@ -1,0 +1,25 @@
+import { useEffect } from 'react';
+
+import { useMatchQuery } from '@/queries/matches';
+import { useMatchRoom } from '@/queries/rooms';
+import { useMatchSnapshot } from '@/queries/snapshots';
+import { useUserScoring } from '@/scoring';
+import type { LocalLog } from '@/scoring/log/local-log';
+
+/**
+ * Downloads the log again whenever the match changes on the server, and returns the user's roles.
+ * The scoreboard does not use it: taking a new epoch unasked would undo a hand-over.
+ */
+export function useLiveLog({ match }: LocalLog) {
+  const { refreshMatch } = useUserScoring();
+  const { matchVersion, status } = useMatchSnapshot(match);
+  const isOutdated = matchVersion > match.snapshot.matchVersion;
+  useMatchRoom(match.id, { isSettled: status === 'final' });
+
+  useEffect(() => {
+    if (isOutdated) refreshMatch(match.id);
+  }, [isOutdated, matchVersion, match.id, refreshMatch]);
+
+  const { isOrganizer = false, isConfirmer = false } = useMatchQuery(match.id).data ?? {};
+  return { isOrganizer, isConfirmer };
+}
