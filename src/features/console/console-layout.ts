@@ -28,7 +28,7 @@ export function fitFontSize(glyphCount: number, width: number, maximumSize: numb
  */
 export function computeConsoleLayout(width: number, height: number, insets: EdgeInsets) {
   const hasCenterPanel = width > height && height < MIN_STACKED_HEIGHT;
-  const gap = height < 640 ? 4 : 8;
+  const gap = height < 700 ? 4 : 8;
   const padding = {
     paddingTop: insets.top + gap,
     paddingBottom: Math.max(insets.bottom, gap),

@@ -28,6 +28,7 @@ const ICONS: Record<RefusalScreenProps['refusal'], IconName> = {
   match_closed: 'lock-closed-outline',
   tournament_cancelled: 'ban-outline',
   teams_unknown: 'hourglass-outline',
+  epoch_stale: 'phone-portrait-outline',
   log_rejected: 'git-compare-outline',
 };
 
@@ -64,7 +65,7 @@ function RefusalAction({
   const { dismissRejection } = useUserScoring();
   const { id, tournamentId } = log.match;
 
-  if (refusal === 'log_rejected') {
+  if (refusal === 'log_rejected' || refusal === 'epoch_stale') {
     const score = formatScore(getMatchState(log).currentSet);
     return (
       <Button

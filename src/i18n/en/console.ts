@@ -67,6 +67,10 @@ export const consoleStrings = {
       title: 'Another scorer is active',
       message: 'To score on this phone, ask the organizer to hand over scoring.',
     },
+    epoch_stale: {
+      title: 'Another scorer is active',
+      message: 'The organizer handed over or reset this match. Continue only if they ask you to.',
+    },
     not_scorer: {
       title: 'You’re not the scorer',
       message: 'Ask the organizer to assign this match to you.',

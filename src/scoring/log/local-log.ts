@@ -40,6 +40,7 @@ export type Refusal =
   | 'another_scorer_active'
   | 'not_scorer'
   | 'teams_unknown'
+  | 'epoch_stale'
   | 'log_rejected';
 
 /** Returns why `userId` cannot score this match on this device, or null when they can. */
@@ -52,7 +53,8 @@ export function findRefusal(log: LocalLog, userId: string): Refusal | null {
   if (!scorer) return 'not_scorer';
   if (!homeTeam || !awayTeam) return 'teams_unknown';
   if (log.isAwaitingDownload) return getRejectionRefusal(log.rejection?.code);
-  return log.rejection ? 'log_rejected' : null;
+  if (!log.rejection) return null;
+  return log.rejection.code === 'another_scorer_active' ? 'epoch_stale' : 'log_rejected';
 }
 
 function getRejectionRefusal(code: RejectionCode | undefined): Refusal {
