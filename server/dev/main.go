@@ -13,8 +13,8 @@ import (
 	"path/filepath"
 	"strconv"
 	"syscall"
-	"time"
 
+	"sideout/dev/demo"
 	"sideout/dev/devdb"
 	"sideout/dev/devredis"
 	"sideout/dev/fakepush"
@@ -65,7 +65,8 @@ func run(isTemporary bool) error {
 	if err != nil {
 		return fmt.Errorf("parse PORT: %w", err)
 	}
-	application, err := app.New(ctx, app.Options{Now: time.Now, PushGateway: fakepush.New(), Config: config.Config{
+	var clock demo.Clock
+	application, err := app.New(ctx, app.Options{Now: clock.Now, PushGateway: fakepush.New(), Config: config.Config{
 		DatabaseURL:           databaseURL,
 		DatabasePoolSize:      8,
 		RedisURL:              redisURL,
@@ -79,6 +80,12 @@ func run(isTemporary bool) error {
 	}
 	defer application.Close()
 
+	if !isTemporary {
+		if err := demo.Seed(ctx, application, mailInbox, &clock); err != nil {
+			return err
+		}
+		fmt.Print(demo.LoginHelp)
+	}
 	fmt.Printf("API: http://localhost:%d\nMail inbox: http://localhost:%d/dev/inbox\n", port, port)
 	return app.Serve(ctx, port, newDevHandler(application, mailInbox))
 }

@@ -24,3 +24,8 @@ func (h *handlers) UpdateNotificationPreferences(ctx context.Context, request ap
 func (h *handlers) RegisterPushToken(ctx context.Context, request api.RegisterPushTokenRequestObject) (api.RegisterPushTokenResponseObject, error) {
 	return api.RegisterPushToken204Response{}, h.service.RegisterPushToken(ctx, getUserID(ctx), request.Body.Token)
 }
+
+func (h *handlers) GetMyGames(ctx context.Context, _ api.GetMyGamesRequestObject) (api.GetMyGamesResponseObject, error) {
+	games, err := h.service.GetMyGames(ctx, getUserID(ctx))
+	return api.GetMyGames200JSONResponse(games), err
+}
