@@ -85,20 +85,27 @@ func (s *Service) DeleteTeam(ctx context.Context, userID, teamID uuid.UUID) erro
 }
 
 // deleteTeam keeps the team's row and its members with an account, which finished tournaments refer to.
-// It removes the guests and the logo, because nobody could remove them afterwards.
 func deleteTeam(ctx context.Context, tx *transaction, team lockedTeam) error {
 	err := tx.WithdrawTeamEnrolments(ctx, database.WithdrawTeamEnrolmentsParams{TeamID: team.ID, TournamentIds: team.tournamentIDs})
 	if err != nil {
 		return err
 	}
-	if err := tx.DeleteGuestMembers(ctx, team.ID); err != nil {
-		return err
-	}
-	if err := replaceLogo(ctx, tx, team.Team, nil); err != nil {
+	if err := clearCaptainData(ctx, tx, team.Team); err != nil {
 		return err
 	}
 	team.publishAccessChange(tx)
 	return tx.MarkTeamDeleted(ctx, team.ID)
+}
+
+// clearCaptainData removes what only a captain can manage: the guests, the logo and the invite.
+func clearCaptainData(ctx context.Context, tx *transaction, team database.Team) error {
+	if err := tx.DeleteGuestMembers(ctx, team.ID); err != nil {
+		return err
+	}
+	if err := replaceLogo(ctx, tx, team, nil); err != nil {
+		return err
+	}
+	return tx.UpdateTeamInviteCode(ctx, database.UpdateTeamInviteCodeParams{ID: team.ID, InviteCode: nil})
 }
 
 // editTeam runs a captain's edit under the team's locks, and returns the edited team.

@@ -79,13 +79,12 @@ func (s *Service) AcceptTeamInvite(ctx context.Context, userID uuid.UUID, typedC
 }
 
 func findTeamByInviteCode(ctx context.Context, query func(context.Context, string) (database.Team, error), typedCode string) (database.Team, error) {
-	notFoundError := NewError(api.ErrorCodeInviteNotFound, "no team has this code")
-	code, isValid := rules.NormaliseInviteCode(typedCode)
-	if !isValid {
-		return database.Team{}, notFoundError
+	code, err := parseInviteCode(typedCode)
+	if err != nil {
+		return database.Team{}, err
 	}
 	team, err := query(ctx, code)
-	return team, replaceNoRows(err, notFoundError)
+	return team, replaceNoRows(err, newInviteNotFoundError())
 }
 
 func replaceTeamInviteCode(ctx context.Context, tx *transaction, teamID uuid.UUID) (string, error) {

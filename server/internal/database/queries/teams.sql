@@ -41,4 +41,4 @@ UPDATE teams SET captain_id = @captain_id::uuid WHERE id = @id;
 UPDATE teams SET invite_code = @invite_code WHERE id = @id;
 
 -- name: MarkTeamDeleted :exec
-UPDATE teams SET deleted_at = now(), invite_code = NULL WHERE id = @id;
+UPDATE teams SET deleted_at = now() WHERE id = @id;
