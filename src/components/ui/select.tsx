@@ -58,7 +58,7 @@ export function Select<Value extends string | number>({
         maxHeight={OPTION_HEIGHT * VISIBLE_OPTION_COUNT}
         scrollViewProps={{ nestedScrollEnabled: true, keyboardShouldPersistTaps: 'handled' }}
         props={{
-          role: 'button',
+          accessibilityRole: 'button',
           'aria-label': `${fieldProps.label}, ${valueText}`,
           'aria-expanded': isOpen,
           activeOpacity: 0.7,
