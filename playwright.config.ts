@@ -35,7 +35,8 @@ export default defineConfig({
     gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/screenshots/**', '**/benchmarks/**'] },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 240_000 },
   ],
 });

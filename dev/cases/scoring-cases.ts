@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { MatchRules, Side } from '@/api';
+import type { MatchRules, SetScore, Side } from '@/api';
 import { getMatchPointSide, getSetPointSide, getSetScores } from '@/scoring/rules/match-state';
 import { replayEvents } from '@/scoring/rules/replay';
 import { getMatchWinner } from '@/scoring/rules/sets';
@@ -12,7 +12,7 @@ export interface ScoringCase {
   id: string;
   rules: MatchRules;
   events: string;
-  expected: Record<string, unknown>;
+  expected: Record<string, unknown> & { setScores?: SetScore[] };
 }
 
 interface RallyLog extends Omit<ScoringCase, 'events'> {

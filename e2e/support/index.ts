@@ -4,6 +4,7 @@ export { unwrap } from '@/api/client';
 
 export * from './capture';
 export * from './connection';
+export * from './console';
 export * from './environment';
 export * from './fixtures';
 export * from './matches';
