@@ -14,6 +14,7 @@ const jobTimeout = 5 * time.Minute
 // Sweeper enforces the deadlines that PostgreSQL holds.
 type Sweeper interface {
 	DeleteExpiredSignInData(ctx context.Context) error
+	FinaliseOverdueResults(ctx context.Context) error
 }
 
 // Scheduler runs the jobs until it is closed.
@@ -29,6 +30,7 @@ func Start(sweeper Sweeper) *Scheduler {
 	// Recover is last, and so innermost: a panic that passed SkipIfStillRunning would stop its job for good.
 	scheduler := cron.New(cron.WithLogger(logger), cron.WithChain(cron.SkipIfStillRunning(logger), cron.Recover(logger)))
 	scheduler.Schedule(cron.Every(10*time.Minute), buildJob(ctx, "deleteExpiredSignInData", sweeper.DeleteExpiredSignInData))
+	scheduler.Schedule(cron.Every(time.Minute), buildJob(ctx, "finaliseOverdueResults", sweeper.FinaliseOverdueResults))
 	scheduler.Start()
 	return &Scheduler{cron: scheduler, cancelJobs: cancelJobs}
 }

@@ -12,6 +12,7 @@ import (
 )
 
 // GenerateSchedule stores the pools and matches of an open tournament, which becomes running.
+// Enrolments that are still pending are declined.
 func (s *Service) GenerateSchedule(ctx context.Context, userID, tournamentID uuid.UUID, settings api.ScheduleSettings) (api.Schedule, error) {
 	return runTransactionWithResult(ctx, s, func(tx *transaction) (api.Schedule, error) {
 		tournament, err := lockOrganizedTournament(ctx, tx, userID, tournamentID)
@@ -28,6 +29,9 @@ func (s *Service) GenerateSchedule(ctx context.Context, userID, tournamentID uui
 		if err := plan.store(ctx, tx); err != nil {
 			return api.Schedule{}, err
 		}
+		if err := tx.DeclinePendingEnrolments(ctx, tournamentID); err != nil {
+			return api.Schedule{}, err
+		}
 		tournament, err = tx.MarkTournamentRunning(ctx, database.MarkTournamentRunningParams{
 			ID: tournamentID, ScheduleSettings: &settings, PoolCount: settings.PoolCount, AdvancePerPool: settings.AdvancePerPool,
 		})
@@ -39,6 +43,7 @@ func (s *Service) GenerateSchedule(ctx context.Context, userID, tournamentID uui
 			return api.Schedule{}, err
 		}
 		tx.publishTournamentChange(tournamentID)
+		tx.revalidateTournamentAccess(tournamentID)
 		return schedule, notifySchedulePublished(ctx, tx, tournament, schedule.Matches)
 	})
 }

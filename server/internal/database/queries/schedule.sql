@@ -70,3 +70,11 @@ JOIN users ON users.id = ANY(
     ARRAY(SELECT enrolment_players.user_id FROM enrolment_players WHERE enrolment_id = enrolments.id) || teams.captain_id
 )
 WHERE enrolments.tournament_id = @tournament_id AND enrolments.status = 'confirmed';
+
+-- name: DeclinePendingEnrolments :exec
+WITH declined_enrolments AS (
+    UPDATE enrolments SET status = 'withdrawn'
+    WHERE enrolments.tournament_id = @tournament_id AND enrolments.status = 'pending'
+    RETURNING enrolments.id
+)
+DELETE FROM enrolment_players WHERE enrolment_id IN (SELECT id FROM declined_enrolments);
