@@ -56,16 +56,6 @@ func loadTournamentDetail(ctx context.Context, queries *database.Queries, userID
 	}, nil
 }
 
-// loadTournamentSummaries returns the tournaments in the order of tournamentIDs. The caller has checked access.
-func loadTournamentSummaries(ctx context.Context, queries *database.Queries, tournamentIDs []uuid.UUID) ([]api.TournamentSummary, error) {
-	rows, err := queries.ListTournamentsWithVenues(ctx, tournamentIDs)
-	summaries := make([]api.TournamentSummary, len(rows))
-	for index, row := range rows {
-		summaries[index] = buildTournamentSummary(row.Tournament, row.Facility)
-	}
-	return summaries, err
-}
-
 func buildTournamentSettings(tournament database.Tournament, courtIDs []uuid.UUID) api.TournamentInput {
 	return api.TournamentInput{
 		Name:             tournament.Name,

@@ -60,9 +60,3 @@ DELETE FROM tournaments WHERE id = @id;
 -- name: ListTournamentAudience :many
 SELECT DISTINCT user_id::uuid FROM tournament_participants
 WHERE tournament_id = @tournament_id AND user_id IS NOT NULL AND user_id IS DISTINCT FROM sqlc.narg(organizer_id)::uuid;
-
--- name: ListTournamentsWithVenues :many
-SELECT sqlc.embed(tournaments), sqlc.embed(facilities)
-FROM tournaments JOIN facilities ON facilities.id = tournaments.facility_id
-WHERE tournaments.id = ANY(@ids::uuid[])
-ORDER BY array_position(@ids::uuid[], tournaments.id);
