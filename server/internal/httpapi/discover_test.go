@@ -164,3 +164,13 @@ func TestDiscoverNamesAnInvalidParameter(t *testing.T) {
 	user.Get("/tournaments?"+nearRimini+"&radius=201").RequireFieldError("radius", api.FieldErrorCodeTooLarge)
 	user.Get("/tournaments?lat=NaN&lng=12").RequireFieldError("lat", api.FieldErrorCodeInvalid)
 }
+
+func TestDiscoverOpenSpotsFilterHidesAFullTournament(t *testing.T) {
+	t.Parallel()
+	organizer := apptest.Start(t).CreateUser("Olivia")
+	createRiminiTournament(organizer, "Empty")
+	full := createRiminiTournament(organizer, "Full", func(input *api.TournamentInput) { input.Capacity = 4 })
+	organizer.AddOrganizerTeams(full.ID, "A", "B", "C", "D")
+
+	assert.Equal(t, []string{"Empty"}, discoverNames(organizer, nearRimini+"&hasOpenSpots=true"))
+}

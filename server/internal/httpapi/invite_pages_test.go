@@ -134,3 +134,16 @@ func TestAppLinkFilesAssociateNothingWithoutConfiguration(t *testing.T) {
 	assert.JSONEq(t, `{"applinks": {"details": []}}`, string(client.Get("/.well-known/apple-app-site-association").Body))
 	assert.JSONEq(t, `[]`, string(client.Get("/.well-known/assetlinks.json").Body))
 }
+
+func TestTeamInvitePageNamesTheTeamAndNoPlayer(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	captain := server.CreateUser("Carla")
+	code := captain.GetTeamInvite(captain.CreateTeam("Reef Sharks", api.DisciplineBeach2).ID).Code
+
+	page := string(server.NewClient("").Get("/team-invite/" + code).Body)
+
+	assert.Contains(t, page, "Reef Sharks</h1>")
+	assert.Contains(t, page, `href="sideout://team-invite/`+code+`"`)
+	assert.NotContains(t, page, "Carla")
+}

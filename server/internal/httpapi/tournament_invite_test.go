@@ -125,3 +125,23 @@ func TestOpeningALinkDuringRegenerationLeavesNoAccess(t *testing.T) {
 
 	invite.stranger.Get(invite.path).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
+
+func TestRegenerationKeepsEnrolledCaptains(t *testing.T) {
+	t.Parallel()
+	invite := createPrivateInvite(t)
+	invite.stranger.EnrolNewTeam(invite.stranger.OpenTournamentInvite(invite.code), "Reef Sharks")
+
+	invite.regenerate()
+
+	invite.stranger.Get(invite.path).RequireSuccess()
+}
+
+func TestRegenerationEndsALinkHoldersSubscription(t *testing.T) {
+	t.Parallel()
+	invite := createPrivateInvite(t)
+	socket := invite.stranger.WatchTournament(invite.stranger.OpenTournamentInvite(invite.code).ID)
+
+	invite.regenerate()
+
+	socket.ReadUntil("refused")
+}
