@@ -19,8 +19,8 @@ async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey) {
 
 export function refetchRoom(queryClient: QueryClient, room: string) {
   const [kind, id = ''] = room.split(':');
-  const queryKey = kind === 'match' ? queryKeys.match(id) : queryKeys.tournament(id);
-  void refetchQueries(queryClient, queryKey);
+  const keys = kind === 'match' ? [queryKeys.match(id)] : [queryKeys.tournament(id), queryKeys.myGames];
+  keys.forEach((queryKey) => void refetchQueries(queryClient, queryKey));
 }
 
 function handleSocketEvent(queryClient: QueryClient, socket: SocketClient, event: SocketEvent) {

@@ -1,4 +1,5 @@
 export { ChampionBanner } from './champion-banner';
+export { getConfirmationDeadline } from './confirmation-deadline';
 export { CourtArtwork, CourtIllustration } from './court-artwork';
 export { Mark } from './mark';
 export { MatchCard } from './match-card';

@@ -1,1 +1,39 @@
-export const myGamesStrings = {};
+export const myGamesStrings = {
+  title: 'My games',
+  haveInvite: 'Have an invite?',
+  empty: {
+    title: 'Nothing on yet',
+    message: 'Join a tournament, and your matches and anything that needs you show up here.',
+    action: 'Find a tournament',
+  },
+  sections: {
+    tasks: 'To do',
+    nextMatch: 'Your next match',
+    laterMatches: 'After that',
+    tournaments: 'Your tournaments',
+    pastTournaments: 'Past tournaments',
+  },
+  showMore: 'Show %{count} more',
+  tasks: {
+    confirm: 'Confirm the result',
+    timeLeft: '%{duration} left',
+    resolve: 'Settle a dispute',
+    unsent: 'Result not sent yet',
+    unsentDetail: 'Saved on this phone',
+    discarded: 'This match was taken off the schedule',
+    discardedDetail: 'Show the organizer your score',
+    rejected: 'Your points didn’t count',
+    rejectedDetail: 'See why',
+    result: '%{home} %{score} %{away}',
+  },
+  scoring: {
+    youScore: 'You score',
+    readyOffline: 'Ready offline',
+    pending: 'Pending %{count}',
+    start: 'Start scoring',
+    resume: 'Continue scoring',
+    teamsUnknown: 'You can start once both teams are known',
+  },
+  nextMatch: { startsIn: 'in %{duration}', due: 'Starting soon', live: 'On court now' },
+  roles: { organizer: 'Organizer', player: 'Playing', scorer: 'Scoring', invitee: 'Invited' },
+};

@@ -1,0 +1,1 @@
+export { ConfirmResultScreen as default } from '@/features/results/confirm-result-screen';

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import type { Match } from '@/api';
+import { ListRow, Text, useNow } from '@/components/ui';
+import { getMatchName } from '@/components/volleyball';
+import { formatVenueDay, formatVenueTime, joinDetails } from '@/i18n';
+
+import { isVenueToday } from './match-start';
+
+interface MatchRowProps {
+  match: Match;
+  note: string;
+  href: string;
+}
+
+export function MatchRow({ match, note, href }: MatchRowProps) {
+  const now = useNow(60_000);
+  const day = !isVenueToday(match, now) && formatVenueDay(match.scheduledAt, now);
+  return (
+    <ListRow
+      leading={
+        <Text variant="score" style={styles.time}>
+          {formatVenueTime(match.scheduledAt)}
+        </Text>
+      }
+      title={getMatchName(match)}
+      subtitle={joinDetails(day, match.court.label, note)}
+      onPress={() => router.push(href)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ time: { minWidth: 48 } });

@@ -1,0 +1,106 @@
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { MyGames } from '@/api';
+import {
+  Button,
+  ConnectionBanner,
+  EmptyState,
+  QueryPlaceholder,
+  Screen,
+  Skeleton,
+} from '@/components/ui';
+import { CourtIllustration } from '@/components/volleyball';
+import { translate } from '@/i18n';
+import { useMyGamesQuery } from '@/queries/my-games';
+import { useLiveMatches } from '@/queries/snapshots';
+import { useStoredMatches } from '@/scoring';
+import { radii } from '@/theme';
+
+import { RunningTournamentRooms } from './running-tournament-rooms';
+import { listScoringAssignments, needsAttention } from './scoring-assignments';
+import { hasTasks, TaskSection, type Tasks } from './task-section';
+import { TournamentSection } from './tournament-section';
+import { UpcomingSection } from './upcoming-section';
+
+const NO_GAMES: MyGames = {
+  matchesToScore: [],
+  resultsToConfirm: [],
+  disputesToResolve: [],
+  upcomingMatches: [],
+  tournaments: [],
+};
+
+function MyGamesSkeleton() {
+  return (
+    <>
+      <Skeleton width={60} height={14} />
+      <Skeleton height={72} radius={radii.card} />
+      <Skeleton height={180} radius={radii.card} />
+      <Skeleton width={130} height={14} />
+      <Skeleton height={180} radius={radii.card} />
+    </>
+  );
+}
+
+function NoGames() {
+  return (
+    <EmptyState
+      artwork={<CourtIllustration surface="indoor" />}
+      title={translate('myGames.empty.title')}
+      message={translate('myGames.empty.message')}
+      action={{ label: translate('myGames.empty.action'), onPress: () => router.navigate('/') }}
+    />
+  );
+}
+
+function useTasks(myGames: MyGames): Tasks {
+  const storedMatches = useStoredMatches();
+  return {
+    storedLogs: storedMatches.filter(needsAttention),
+    disputes: myGames.disputesToResolve,
+    confirmations: myGames.resultsToConfirm,
+    assignments: listScoringAssignments(useLiveMatches(myGames.matchesToScore), storedMatches),
+  };
+}
+
+export function MyGamesScreen() {
+  const query = useMyGamesQuery();
+  const { data: myGames = NO_GAMES, refetch } = query;
+  const tasks = useTasks(myGames);
+  const upcomingMatches = useLiveMatches(myGames.upcomingMatches);
+  const isFocused = useIsFocused();
+  // A tab stays mounted, so it would otherwise show what it held when the user last left it.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const isEmpty = !hasTasks(tasks) && myGames.tournaments.length === 0;
+
+  return (
+    <Screen
+      isTab
+      title={translate('myGames.title')}
+      onRefresh={refetch}
+      headerRight={
+        <Button
+          variant="text"
+          icon="qr-code-outline"
+          label={translate('myGames.haveInvite')}
+          onPress={() => router.push('/invite')}
+        />
+      }
+    >
+      {isFocused && <RunningTournamentRooms tournaments={myGames.tournaments} />}
+      {isEmpty && !query.data ? (
+        <QueryPlaceholder query={query} skeleton={<MyGamesSkeleton />} />
+      ) : (
+        <>
+          <ConnectionBanner error={query.error} />
+          {isEmpty && <NoGames />}
+          <TaskSection tasks={tasks} />
+          <UpcomingSection matches={upcomingMatches} />
+          <TournamentSection tournaments={myGames.tournaments} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Match } from '@/api';
+import { useNow } from '@/components/ui';
+import { getConfirmationDeadline, getMatchName, getSideName } from '@/components/volleyball';
+import { formatDuration, formatScore, joinDetails, translate } from '@/i18n';
+import type { StoredMatch } from '@/scoring';
+
+import { TaskCard } from './task-card';
+
+const HOUR_MS = 60 * 60_000;
+
+function describeResult(match: Match): string {
+  return translate('myGames.tasks.result', {
+    home: getSideName(match, 'home'),
+    score: formatScore(match.snapshot.setsWon),
+    away: getSideName(match, 'away'),
+  });
+}
+
+export function ConfirmTask({ match }: { match: Match }) {
+  const remainingMs = getConfirmationDeadline(match.snapshot) - useNow(60_000);
+  const roundedMs = remainingMs > HOUR_MS ? remainingMs - (remainingMs % HOUR_MS) : remainingMs;
+  const timeLeft = translate('myGames.tasks.timeLeft', { duration: formatDuration(roundedMs) });
+  return (
+    <TaskCard
+      title={translate('myGames.tasks.confirm')}
+      detail={joinDetails(describeResult(match), timeLeft)}
+      icon="checkmark-done"
+      color="accent"
+      href={`/matches/${match.id}/confirm`}
+    />
+  );
+}
+
+export function DisputeTask({ match }: { match: Match }) {
+  return (
+    <TaskCard
+      title={translate('myGames.tasks.resolve')}
+      detail={joinDetails(describeResult(match), match.tournamentName)}
+      icon="flag"
+      color="danger"
+      href={`/matches/${match.id}/review`}
+    />
+  );
+}
+
+function getLogProblem({ isDiscarded, hasUnseenRejection }: StoredMatch) {
+  if (isDiscarded) return 'discarded';
+  return hasUnseenRejection ? 'rejected' : 'unsent';
+}
+
+/** A log on this device that has not reached the server, or cannot. The console explains it. */
+export function StoredLogTask({ stored }: { stored: StoredMatch }) {
+  const problem = getLogProblem(stored);
+  return (
+    <TaskCard
+      title={translate(`myGames.tasks.${problem}`)}
+      detail={joinDetails(
+        getMatchName(stored.match),
+        problem !== 'rejected' && stored.setScores.map(formatScore).join(', '),
+        translate(`myGames.tasks.${problem}Detail`),
+      )}
+      icon={problem === 'unsent' ? 'cloud-upload' : 'alert'}
+      color="warning"
+      href={`/matches/${stored.match.id}/console`}
+    />
+  );
+}
