@@ -73,9 +73,14 @@ test('My games of a busy captain', async ({ openDevice }) => {
 });
 
 test('My games of an organizer, with long names', async ({ openDevice }) => {
-  const { organizer, awayCaptain, scorer, match } = await createAssignedMatch({ homeName: LONG_NAME });
+  const { organizer, awayCaptain, scorer, match } = await createAssignedMatch({
+    homeName: LONG_NAME,
+  });
   await scoreEvents(scorer, match.id, formatSets([21, 18], [21, 19]));
-  await decideResult(awayCaptain, match.id, { action: 'dispute', reason: 'The last point was out.' });
+  await decideResult(awayCaptain, match.id, {
+    action: 'dispute',
+    reason: 'The last point was out.',
+  });
   await addGames(organizer, [LONG_NAME, 'High Tide']);
   const { page } = await openDevice(organizer);
   await page.goto('/my-games');

@@ -8,6 +8,9 @@ import { buildTournamentInput } from '@dev/testing/builders';
 
 import { createUser, type TestUser } from './users';
 
+/** A name at the 60-character limit. */
+export const LONG_NAME = 'Associazione Sportiva Dilettantistica Pallavolo San Giuliano';
+
 export const TEAM_NAMES = [
   'Reef Sharks',
   'Net Gains',

@@ -19,7 +19,8 @@ async function refetchQueries(queryClient: QueryClient, queryKey: QueryKey) {
 
 export function refetchRoom(queryClient: QueryClient, room: string) {
   const [kind, id = ''] = room.split(':');
-  const keys = kind === 'match' ? [queryKeys.match(id)] : [queryKeys.tournament(id), queryKeys.myGames];
+  const keys =
+    kind === 'match' ? [queryKeys.match(id)] : [queryKeys.tournament(id), queryKeys.myGames];
   keys.forEach((queryKey) => void refetchQueries(queryClient, queryKey));
 }
 

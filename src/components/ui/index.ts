@@ -40,6 +40,7 @@ export { TextField } from './text-field';
 export { TimeField } from './time-field';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
+export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { useGoBack } from './use-go-back';
 export { useNow } from './use-now';
 export { useRefreshControl } from './use-refresh-control';

@@ -14,7 +14,8 @@ function isPast({ summary }: MyTournament): boolean {
 function MyTournamentCard({ summary, role }: MyTournament) {
   const { id, name, startDate, endDate, status, surface } = summary;
   const { isCompact } = useLayout();
-  const dates = startDate === endDate ? formatRelativeDate(startDate) : formatDateRange(startDate, endDate);
+  const dates =
+    startDate === endDate ? formatRelativeDate(startDate) : formatDateRange(startDate, endDate);
 
   return (
     <Card isFlush onPress={() => router.push(`/tournaments/${id}`)}>

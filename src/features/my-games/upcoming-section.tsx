@@ -15,10 +15,17 @@ export function UpcomingSection({ matches }: { matches: Match[] }) {
     <>
       <SectionLabel title={translate('myGames.sections.nextMatch')} />
       <NextMatchCard match={nextMatch} />
-      {laterMatches.length > 0 && <SectionLabel title={translate('myGames.sections.laterMatches')} />}
+      {laterMatches.length > 0 && (
+        <SectionLabel title={translate('myGames.sections.laterMatches')} />
+      )}
       <ExpandableList>
         {laterMatches.map((match) => (
-          <MatchRow key={match.id} match={match} note={getStageName(match)} href={`/matches/${match.id}`} />
+          <MatchRow
+            key={match.id}
+            match={match}
+            note={getStageName(match)}
+            href={`/matches/${match.id}`}
+          />
         ))}
       </ExpandableList>
     </>

@@ -1,6 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { Button, FieldMessage, Screen, showToast, useGoBack } from '@/components/ui';
+import {
+  Button,
+  FieldMessage,
+  Screen,
+  showToast,
+  UnsavedChangesGuard,
+  useGoBack,
+} from '@/components/ui';
 import { translate } from '@/i18n';
 import { useAccount } from '@/session';
 
@@ -33,6 +40,7 @@ export function EditProfileScreen() {
       }
     >
       <ProfileFields control={form.control} />
+      <UnsavedChangesGuard hasChanges={form.isDirty && !form.isSaved} />
     </Screen>
   );
 }

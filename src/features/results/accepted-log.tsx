@@ -14,7 +14,8 @@ export function AcceptedLog({ match }: { match: Match }) {
   const logVersion = data?.match.snapshot.matchVersion;
 
   useEffect(() => {
-    if (logVersion !== undefined && logVersion < matchVersion) void refetch({ cancelRefetch: false });
+    if (logVersion !== undefined && logVersion < matchVersion)
+      void refetch({ cancelRefetch: false });
   }, [logVersion, matchVersion, refetch]);
 
   return (

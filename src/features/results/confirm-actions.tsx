@@ -17,7 +17,9 @@ function getAcceptAction({ match, isConfirmer, isOrganizer }: MatchDetail): Acce
 /** A dispute stays possible after the scorer reopens a match that had ended. */
 function canDispute({ match, isCaptain }: MatchDetail): boolean {
   const { status, endedAt } = match.snapshot;
-  return isCaptain && (status === 'awaiting_confirmation' || (status === 'live' && Boolean(endedAt)));
+  return (
+    isCaptain && (status === 'awaiting_confirmation' || (status === 'live' && Boolean(endedAt)))
+  );
 }
 
 function AcceptButton({ match, action }: { match: Match; action: AcceptAction }) {

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { MatchDetail } from '@/api';
-import { ConnectionBanner, ListCard, ListRow, QueryPlaceholder, Screen, Skeleton } from '@/components/ui';
+import {
+  ConnectionBanner,
+  ListCard,
+  ListRow,
+  QueryPlaceholder,
+  Screen,
+  Skeleton,
+} from '@/components/ui';
 import { MatchStatusTag, ResultCard } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { radii } from '@/theme';

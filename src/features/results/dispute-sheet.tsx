@@ -41,7 +41,11 @@ export function DisputeSheet({ match, isVisible, onClose }: DisputeSheetProps) {
       footer={
         <>
           <FieldMessage error={formState.errors.root?.message} />
-          <Button label={translate('results.dispute.send')} isLoading={decideResult.isPending} onPress={sendDispute} />
+          <Button
+            label={translate('results.dispute.send')}
+            isLoading={decideResult.isPending}
+            onPress={sendDispute}
+          />
         </>
       }
     >

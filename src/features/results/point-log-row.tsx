@@ -19,11 +19,23 @@ const describeServe = (team: string) => translate('results.log.firstServe', { te
 const APPEARANCES: Record<EventType, EventAppearance> = {
   point_home: { icon: 'ellipse', color: 'home', getLabel: ({ home }) => home },
   point_away: { icon: 'ellipse', color: 'away', getLabel: ({ away }) => away },
-  timeout_home: { icon: 'timer-outline', color: 'home', getLabel: ({ home }) => describeTimeout(home) },
-  timeout_away: { icon: 'timer-outline', color: 'away', getLabel: ({ away }) => describeTimeout(away) },
+  timeout_home: {
+    icon: 'timer-outline',
+    color: 'home',
+    getLabel: ({ home }) => describeTimeout(home),
+  },
+  timeout_away: {
+    icon: 'timer-outline',
+    color: 'away',
+    getLabel: ({ away }) => describeTimeout(away),
+  },
   first_serve_home: { icon: 'play', color: 'home', getLabel: ({ home }) => describeServe(home) },
   first_serve_away: { icon: 'play', color: 'away', getLabel: ({ away }) => describeServe(away) },
-  set_end: { icon: 'flag', color: 'textSecondary', getLabel: () => translate('results.log.setEnd') },
+  set_end: {
+    icon: 'flag',
+    color: 'textSecondary',
+    getLabel: () => translate('results.log.setEnd'),
+  },
   undo: { icon: 'arrow-undo', color: 'warning', getLabel: () => translate('results.log.undo') },
 };
 
@@ -34,10 +46,20 @@ export function PointLogRow({ match, entry }: { match: Match; entry: TimelineEnt
   const time = formatVenueTimeWithSeconds(toVenueTimestamp(event.deviceTime, match.scheduledAt));
   const textColor = isUndone ? 'textSecondary' : 'text';
   const isUndo = event.type === 'undo';
-  const description = [time, label, formatScore(score), isUndone && translate('results.log.undone')];
+  const description = [
+    time,
+    label,
+    formatScore(score),
+    isUndone && translate('results.log.undone'),
+  ];
 
   return (
-    <Row accessible role="group" aria-label={description.filter(Boolean).join(', ')} style={styles.row}>
+    <Row
+      accessible
+      role="group"
+      aria-label={description.filter(Boolean).join(', ')}
+      style={styles.row}
+    >
       <Text variant="caption" color="textSecondary" style={styles.time}>
         {time}
       </Text>

@@ -12,7 +12,8 @@ interface ReasonFieldProps {
 }
 
 export function ReasonField({ control, label, placeholder, isOptional }: ReasonFieldProps) {
-  const validate = (reason: string) => (isOptional && reason.trim() === '') || validateReason(reason);
+  const validate = (reason: string) =>
+    (isOptional && reason.trim() === '') || validateReason(reason);
   return (
     <Controller
       control={control}

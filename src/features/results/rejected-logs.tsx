@@ -13,7 +13,11 @@ interface RejectedLogsProps {
   onUseScore: (setScores: SetScore[]) => void;
 }
 
-function RejectedLogCard({ match, log, onUseScore }: Omit<RejectedLogsProps, 'logs'> & { log: RejectedLog }) {
+function RejectedLogCard({
+  match,
+  log,
+  onUseScore,
+}: Omit<RejectedLogsProps, 'logs'> & { log: RejectedLog }) {
   const [isLogOpen, setIsLogOpen] = useState(false);
   const caption = joinDetails(
     log.authorName ?? translate('results.rejectedLogs.unknownAuthor'),

@@ -40,7 +40,11 @@ function splitDecisions({ snapshot }: Match, { decisions }: MatchHistory) {
 function History({ match, onUseScore }: HistoryProps) {
   const query = useMatchHistoryQuery(match.id);
   return (
-    <QueryContent query={query} hasBanner={false} skeleton={<Skeleton height={96} radius={radii.card} />}>
+    <QueryContent
+      query={query}
+      hasBanner={false}
+      skeleton={<Skeleton height={96} radius={radii.card} />}
+    >
       {(history) => {
         const { openDispute, pastDecisions } = splitDecisions(match, history);
         return (
@@ -76,11 +80,15 @@ export function ReviewScreen() {
 
   return (
     <Screen
-      title={translate(status === 'disputed' ? 'results.review.disputeTitle' : 'results.review.title')}
+      title={translate(
+        status === 'disputed' ? 'results.review.disputeTitle' : 'results.review.title',
+      )}
       headerRight={<MatchStatusTag snapshot={match.snapshot} />}
       isWide={isWide}
       onRefresh={refreshMatch}
-      footer={canSettle && <ReviewActions match={match} onSetScore={() => setEditedScores(setScores)} />}
+      footer={
+        canSettle && <ReviewActions match={match} onSetScore={() => setEditedScores(setScores)} />
+      }
     >
       <ConnectionBanner error={query.error} />
       <Columns gap={isWide ? 'xl' : 'md'} align="stretch">
@@ -95,7 +103,11 @@ export function ReviewScreen() {
         </Column>
       </Columns>
       {editedScores && (
-        <FinalScoreSheet match={match} initialScores={editedScores} onClose={() => setEditedScores(null)} />
+        <FinalScoreSheet
+          match={match}
+          initialScores={editedScores}
+          onClose={() => setEditedScores(null)}
+        />
       )}
     </Screen>
   );

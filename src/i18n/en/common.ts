@@ -23,6 +23,11 @@ export const commonStrings = {
   refreshFailedBanner: 'Could not refresh. Showing what was last saved.',
   offlineTitle: 'No connection',
   errorTitle: 'That didn’t load',
+  unsavedChanges: {
+    title: 'Leave without saving?',
+    discard: 'Discard changes',
+    keepEditing: 'Keep editing',
+  },
   duration: {
     seconds: '%{seconds} s',
     minutes: '%{minutes} min',
