@@ -24,7 +24,6 @@ const operationTimeout = time.Minute
 
 // handlers implements api.StrictServerInterface.
 type handlers struct {
-	api.StrictServerInterface
 	service *service.Service
 }
 
