@@ -87,5 +87,5 @@ func run(isTemporary bool) error {
 		fmt.Print(demo.LoginHelp)
 	}
 	fmt.Printf("API: http://localhost:%d\nMail inbox: http://localhost:%d/dev/inbox\n", port, port)
-	return app.Serve(ctx, port, newDevHandler(application, mailInbox))
+	return app.Serve(ctx, fmt.Sprintf(":%d", port), newDevHandler(application, mailInbox))
 }

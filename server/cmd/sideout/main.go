@@ -4,8 +4,10 @@ package main
 import (
 	"context"
 	"log/slog"
+	"net"
 	"os"
 	"os/signal"
+	"strconv"
 	"syscall"
 	"time"
 
@@ -42,5 +44,5 @@ func runServer() error {
 		return err
 	}
 	defer application.Close()
-	return app.Serve(ctx, settings.Port, application.Handler)
+	return app.Serve(ctx, net.JoinHostPort(settings.ListenHost, strconv.Itoa(settings.Port)), application.Handler)
 }

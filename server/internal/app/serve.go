@@ -20,12 +20,12 @@ const (
 	maxHeaderBytes  = 32 << 10
 )
 
-// Serve answers on port until ctx is cancelled. It then stops listening and lets the requests in
+// Serve answers on address until ctx is cancelled. It then stops listening and lets the requests in
 // progress finish. Sockets stay open until App.Close, so they receive those requests' broadcasts.
-func Serve(ctx context.Context, port int, handler http.Handler) error {
-	listener, err := net.Listen("tcp", fmt.Sprintf(":%d", port))
+func Serve(ctx context.Context, address string, handler http.Handler) error {
+	listener, err := net.Listen("tcp", address)
 	if err != nil {
-		return fmt.Errorf("listen on port %d: %w", port, err)
+		return fmt.Errorf("listen on %s: %w", address, err)
 	}
 	server := &http.Server{
 		Handler:           handler,
@@ -37,7 +37,7 @@ func Serve(ctx context.Context, port int, handler http.Handler) error {
 	}
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
-	slog.InfoContext(ctx, "listening", "port", port)
+	slog.InfoContext(ctx, "listening", "address", listener.Addr().String())
 
 	select {
 	case err := <-serveErrors:

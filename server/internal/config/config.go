@@ -16,6 +16,8 @@ import (
 
 // Config holds every setting of the server. docs/deployment.md describes each variable.
 type Config struct {
+	// ListenHost is empty for all interfaces, and Port is 0 for any free port.
+	ListenHost       string     `env:"LISTEN_HOST"`
 	Port             int        `env:"PORT"                               envDefault:"8080"`
 	LogLevel         slog.Level `env:"LOG_LEVEL"                          envDefault:"info"`
 	DatabaseURL      string     `env:"DATABASE_URL,required,notEmpty"`
@@ -114,8 +116,8 @@ func (s SMTP) validate() error {
 }
 
 func validatePort(variable string, port int) error {
-	if port < 1 || port > 65535 {
-		return fmt.Errorf("%s must be between 1 and 65535, not %d", variable, port)
+	if port < 0 || port > 65535 {
+		return fmt.Errorf("%s must be between 0 and 65535, not %d", variable, port)
 	}
 	return nil
 }

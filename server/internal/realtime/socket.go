@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"encoding/json"
+	"net"
 	"net/http"
 	"sync"
 	"time"
@@ -14,6 +15,7 @@ import (
 
 const (
 	maxClientMessageBytes = 1024
+	kernelSendBufferBytes = 32 << 10
 	// maxMessagesPerSecond leaves room to leave and join maxRoomCount rooms at once.
 	maxMessagesPerSecond = 4 * maxRoomCount
 )
@@ -34,6 +36,10 @@ func (h *Hub) ServeSocket(w http.ResponseWriter, r *http.Request, userID, sessio
 	if err != nil {
 		// Upgrade has answered the request.
 		return
+	}
+	if tcpConnection, ok := socket.NetConn().(*net.TCPConn); ok {
+		// Without a limit the kernel buffers megabytes for a client that has stopped reading.
+		_ = tcpConnection.SetWriteBuffer(kernelSendBufferBytes)
 	}
 	opened := newConnection(socket, userID, sessionID)
 	go opened.runWriteLoop()
