@@ -55,6 +55,8 @@ export function useDiscoverQuery(search: DiscoverSearch) {
   });
 }
 
+export type DiscoverQuery = ReturnType<typeof useDiscoverQuery>;
+
 export function useTournamentQuery(tournamentId: string) {
   const api = useApi();
   return useQuery({

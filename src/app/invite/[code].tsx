@@ -1,0 +1,1 @@
+export { TournamentInviteScreen as default } from '@/features/invites/tournament-invite-screen';

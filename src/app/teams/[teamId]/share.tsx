@@ -1,0 +1,1 @@
+export { ShareTeamScreen as default } from '@/features/invites/share-screens';

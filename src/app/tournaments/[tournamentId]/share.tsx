@@ -1,0 +1,1 @@
+export { ShareTournamentScreen as default } from '@/features/invites/share-screens';

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/components/ui';
+import { joinDetails, translate } from '@/i18n';
+import type { SearchArea } from '@/queries/search-area';
+import { sizes, spacing } from '@/theme';
+
+import { AreaSheet } from './area-sheet';
+
+export function AreaButton({ area }: { area: SearchArea }) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const label = joinDetails(
+    area.cityName ?? translate('discover.area.nearYou'),
+    translate('discover.area.withinRadius', { radiusKm: area.radiusKm }),
+  );
+
+  return (
+    <>
+      <Touchable
+        aria-label={translate('discover.area.change', { area: label })}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.button}
+      >
+        <Icon name={area.source === 'device' ? 'navigate' : 'location'} size={14} color="accent" />
+        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        <Icon name="chevron-down" size={14} color="textSecondary" />
+      </Touchable>
+      {isSheetVisible && <AreaSheet area={area} onClose={() => setIsSheetVisible(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    // The target overlaps the title, so the line takes only the height of its text.
+    marginTop: -26,
+    maxWidth: '100%',
+    alignSelf: 'flex-start',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingTop: 26,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,26 @@
+import { Screen, SkeletonGroup } from '@/components/ui';
+import { translate } from '@/i18n';
+import { useSearchAreaQuery } from '@/queries/search-area';
+
+import { AreaTournaments } from './area-tournaments';
+import { InviteShortcut } from './invite-shortcut';
+import { LocationPrompt } from './location-prompt';
+import { TournamentCardsSkeleton } from './tournament-card';
+
+export function DiscoverScreen() {
+  const { data: area, isPending } = useSearchAreaQuery();
+  if (area) return <AreaTournaments area={area} />;
+
+  return (
+    <Screen isTab title={translate('discover.title')}>
+      <InviteShortcut />
+      {isPending ? (
+        <SkeletonGroup>
+          <TournamentCardsSkeleton />
+        </SkeletonGroup>
+      ) : (
+        <LocationPrompt />
+      )}
+    </Screen>
+  );
+}
