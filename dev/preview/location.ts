@@ -27,7 +27,7 @@ export const location: LocationAdapter = {
   requestPermission: () =>
     getPosition().then(
       () => 'granted',
-      () => 'denied',
+      () => getPermission().then((state) => (state === 'granted' ? state : 'denied')),
     ),
   getPosition,
 };
