@@ -49,7 +49,14 @@ export function MapBackground({ width, height, pixelsPerKm }: MapBackgroundProps
         </Fragment>
       ))}
       <Circle cx={centerX} cy={centerY} r={16} fill={colors.info} opacity={0.25} />
-      <Circle cx={centerX} cy={centerY} r={6} fill={colors.info} stroke={colors.white} strokeWidth={2} />
+      <Circle
+        cx={centerX}
+        cy={centerY}
+        r={6}
+        fill={colors.info}
+        stroke={colors.white}
+        strokeWidth={2}
+      />
     </Svg>
   );
 }

@@ -58,6 +58,8 @@ export interface MapMarker {
   id: string;
   coordinate: Coordinate;
   accessibilityLabel: string;
+  /** Draws the marker above the others. */
+  isSelected?: boolean;
   /** Drawn centred on `coordinate`. It takes no touches: use `onMarkerPress`. */
   content: ReactNode;
 }

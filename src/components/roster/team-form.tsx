@@ -1,12 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { ApiError, getErrorMessage, type Discipline, type Team, type TeamInput } from '@/api';
+import { ApiError, getErrorMessage, type Team, type TeamInput } from '@/api';
 import { FieldMessage, Select, TextField } from '@/components/ui';
+import { DISCIPLINES } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { applyFieldErrors, validateName } from '@/queries/form-errors';
-
-const DISCIPLINES: Discipline[] = ['indoor6', 'beach2', 'beach3', 'beach4', 'green'];
 
 type TeamFormOptions = {
   defaultValues: TeamInput;

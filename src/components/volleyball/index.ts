@@ -11,3 +11,4 @@ export { StandingsLegend, StandingsTable } from './standings-table';
 export { MatchStatusTag, TournamentStatusTag } from './status-tags';
 export { TeamCrest } from './team-crest';
 export { getCurrentScore, getServingSide, TeamScoreRows } from './team-score-rows';
+export * from './tournament-attributes';

@@ -3,7 +3,15 @@ import type { ColorName } from '@/theme';
 
 export const DISCIPLINES: Discipline[] = ['indoor6', 'beach2', 'beach3', 'beach4', 'green'];
 
-export const AGE_CATEGORIES: AgeCategory[] = ['open', 'u14', 'u16', 'u18', 'u20', 'over35', 'over45'];
+export const AGE_CATEGORIES: AgeCategory[] = [
+  'open',
+  'u14',
+  'u16',
+  'u18',
+  'u20',
+  'over35',
+  'over45',
+];
 
 const FEW_SPOTS = 3;
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { AgeCategory, Discipline } from '@/api';
+import type { AgeCategory } from '@/api';
 import {
   Button,
   Chip,
@@ -12,14 +13,12 @@ import {
   Sheet,
   SwitchRow,
 } from '@/components/ui';
+import { AGE_CATEGORIES, DISCIPLINES } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { RADIUS_KM, useSearchAreaActions } from '@/queries/search-area';
 
 import { hasDisciplines, NO_FILTERS, toggleDisciplines, type Filters } from './filters';
 import { RadiusSlider } from './radius-slider';
-
-const DISCIPLINES: Discipline[] = ['indoor6', 'beach2', 'beach3', 'beach4', 'green'];
-const AGE_CATEGORIES: AgeCategory[] = ['open', 'u14', 'u16', 'u18', 'u20', 'over35', 'over45'];
 
 type FilterSheetProps = {
   initialFilters: Filters;
@@ -85,7 +84,7 @@ type FilterFieldProps = { filters: Filters; onChange: (filters: Filters) => void
 function DisciplineChips({ filters, onChange }: FilterFieldProps) {
   return (
     <Field label={translate('discover.filters.discipline')}>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row wrap style={styles.chips}>
         {DISCIPLINES.map((discipline) => (
           <Chip
             key={discipline}
@@ -137,3 +136,5 @@ function WomenQuotaControl({ filters, onChange }: FilterFieldProps) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });

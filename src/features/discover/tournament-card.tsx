@@ -4,18 +4,12 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { TournamentSummary } from '@/api';
 import { formatDistance } from '@/components/location';
 import { Card, Column, DetailLine, Row, Skeleton, Tag, Text } from '@/components/ui';
-import { CourtArtwork, TournamentStatusTag } from '@/components/volleyball';
+import { CourtArtwork, getOpenSpotsColor, TournamentStatusTag } from '@/components/volleyball';
 import { formatDateRange, joinDetails, translate } from '@/i18n';
-import { colors, radii, spacing, type ColorName } from '@/theme';
+import { colors, radii, spacing } from '@/theme';
 
 const ARTWORK_HEIGHT = 92;
 const COMPACT_ARTWORK_HEIGHT = 52;
-const FEW_SPOTS = 2;
-
-function getSpotsColor(openSpots: number): ColorName {
-  if (openSpots === 0) return 'textSecondary';
-  return openSpots <= FEW_SPOTS ? 'warning' : 'success';
-}
 
 type TournamentCardProps = {
   tournament: TournamentSummary;
@@ -60,7 +54,7 @@ export function TournamentCard({ tournament, isCompact, style }: TournamentCardP
             )}
           </Row>
           {status === 'open' ? (
-            <Text variant="captionStrong" color={getSpotsColor(openSpots)} style={styles.spots}>
+            <Text variant="captionStrong" color={getOpenSpotsColor(openSpots)} style={styles.spots}>
               {translate('labels.openSpots', { count: openSpots })}
             </Text>
           ) : (
@@ -94,6 +88,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     backgroundColor: colors.background,
   },
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 14 },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: 14,
+  },
   spots: { paddingVertical: 3 },
 });

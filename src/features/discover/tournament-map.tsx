@@ -43,7 +43,13 @@ function buildMarker(id: string, [soonest, ...later]: Venue, isSelected: boolean
 }
 
 /** A map has no end to scroll to, so it loads pages by itself, up to a limit. */
-function useAutomaticPaging({ data = [], hasNextPage, isFetching, isError, fetchNextPage }: DiscoverQuery) {
+function useAutomaticPaging({
+  data = [],
+  hasNextPage,
+  isFetching,
+  isError,
+  fetchNextPage,
+}: DiscoverQuery) {
   const shouldFetch = hasNextPage && !isFetching && !isError && data.length < MAX_TOURNAMENT_COUNT;
   useEffect(() => {
     if (shouldFetch) void fetchNextPage();
@@ -65,7 +71,9 @@ export function TournamentMap({ area, query }: { area: SearchArea; query: Discov
         center={area}
         // Fits the results, with a margin, rather than the whole search radius.
         radiusKm={Math.max(2, Math.ceil(farthestKm * 1.25))}
-        markers={Array.from(venuesById, ([id, venue]) => buildMarker(id, venue, id === selectedVenueId))}
+        markers={Array.from(venuesById, ([id, venue]) =>
+          buildMarker(id, venue, id === selectedVenueId),
+        )}
         onMarkerPress={setSelectedVenueId}
         onPress={() => setSelectedVenueId(null)}
         style={styles.fill}

@@ -52,7 +52,12 @@ export function InviteCard({ subject, invite, qrCodeRef }: InviteCardProps) {
             text={translate(`invites.share.audience.${subject.audience}`)}
           />
         </Column>
-        <View accessible role="img" aria-label={translate('invites.share.qrCode')} style={styles.qr}>
+        <View
+          accessible
+          role="img"
+          aria-label={translate('invites.share.qrCode')}
+          style={styles.qr}
+        >
           <QRCode
             value={invite.url}
             size={qrSize}

@@ -28,7 +28,11 @@ type ShareInviteProps<Data> = {
 
 const showFailure = () => showToast(translate('invites.share.failed'), 'danger');
 
-export function ShareInvite<Data>({ target, subjectQuery, describeSubject }: ShareInviteProps<Data>) {
+export function ShareInvite<Data>({
+  target,
+  subjectQuery,
+  describeSubject,
+}: ShareInviteProps<Data>) {
   const { sharing, clipboard } = useDevice();
   const inviteQuery = useInviteQuery(target);
   const qrCodeRef = useRef<Svg>(null);

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Discipline, Surface, Team } from '@/api';
+import type { Team } from '@/api';
 import { Button, Card, Column, FieldMessage, Row, Tag, Text } from '@/components/ui';
-import { CourtArtwork, TeamCrest } from '@/components/volleyball';
+import { CourtArtwork, getUsualSurface, TeamCrest } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 
@@ -10,18 +10,10 @@ import { useLogoEditor } from './use-logo-editor';
 
 const CREST_SIZE = 80;
 
-const SURFACES: Record<Discipline, Surface> = {
-  indoor6: 'indoor',
-  beach2: 'sand',
-  beach3: 'sand',
-  beach4: 'sand',
-  green: 'grass',
-};
-
 export function TeamSummary({ team }: { team: Team }) {
   return (
     <Card isFlush>
-      <CourtArtwork surface={SURFACES[team.discipline]} height={96} framing="banner" />
+      <CourtArtwork surface={getUsualSurface(team.discipline)} height={96} framing="banner" />
       <Column gap="sm" style={styles.content}>
         <View style={styles.crestFrame}>
           <TeamCrest team={team} size={CREST_SIZE} />

@@ -52,7 +52,8 @@ export const invitesStrings = {
   },
   deadLink: {
     title: 'This link no longer works',
-    message: 'It may have been replaced, or copied only in part. Ask whoever sent it for the new one.',
+    message:
+      'It may have been replaced, or copied only in part. Ask whoever sent it for the new one.',
     action: 'Try another code',
   },
   cancelled: {

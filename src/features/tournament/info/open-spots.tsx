@@ -2,14 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tournament } from '@/api';
 import { Card, Row, Text } from '@/components/ui';
+import { getOpenSpotsColor } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { colors, radii } from '@/theme';
 
-const FEW_SPOTS = 3;
-
 export function OpenSpots({ tournament }: { tournament: Tournament }) {
   const { openSpots, confirmedCount, settings } = tournament;
-  const color = openSpots <= FEW_SPOTS ? 'warning' : 'success';
+  const color = getOpenSpotsColor(openSpots);
   const progressText = translate('tournament.teams.progress', {
     confirmedCount,
     capacity: settings.capacity,

@@ -6,6 +6,7 @@ import {
   Select,
   TextField,
 } from '@/components/ui';
+import { DISCIPLINES } from '@/components/volleyball';
 import { formatDate, getToday, translate } from '@/i18n';
 
 import { changeDiscipline } from '../values';
@@ -13,7 +14,6 @@ import { StepHeading } from './step-heading';
 import { getLockReason, type StepProps } from './step-props';
 import { TimeZoneField } from './time-zone-field';
 
-const DISCIPLINES = ['indoor6', 'beach2', 'beach3', 'beach4', 'green'] as const;
 const VISIBILITIES = [
   { value: 'public', icon: 'earth-outline' },
   { value: 'private', icon: 'lock-closed-outline' },

@@ -1,11 +1,10 @@
 import { ListCard, NumberStepper, Select, SwitchRow } from '@/components/ui';
+import { AGE_CATEGORIES } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
 import { getRosterMaxRange, getWomenQuotaRange, ROSTER_RANGE } from '../validation';
 import { StepHeading } from './step-heading';
 import { getLockReason, type StepProps } from './step-props';
-
-const AGE_CATEGORIES = ['open', 'u14', 'u16', 'u18', 'u20', 'over35', 'over45'] as const;
 
 export function TeamsStep({ values, errors, saved, onChange }: StepProps) {
   const lockReason = getLockReason(saved, 'ageCategory');
