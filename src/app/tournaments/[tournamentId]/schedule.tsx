@@ -1,0 +1,1 @@
+export { GenerateScheduleScreen as default } from '@/features/dashboard/schedule/generate-schedule-screen';

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import type { ConcedingSide, DecisionInput, Match, MatchSnapshot, ResultType } from '@/api';
+import {
+  useSetScoresForm,
+  type SetScoresFormState,
+} from '@/components/volleyball/use-set-scores-form';
+import { translate } from '@/i18n';
+import { findResultError } from '@/scoring/rules/result-validation';
+
+type Result = Pick<DecisionInput, 'resultType' | 'concedingSide' | 'setScores'>;
+
+const CONCEDING_SIDES: Record<ResultType, ConcedingSide[]> = {
+  played: [],
+  forfeit: ['home', 'away', 'both'],
+  retired: ['home', 'away'],
+};
+
+/** Relaxes `form` for a retirement: the last set may be unfinished, and nobody may have won yet. */
+function toRetirementForm(form: SetScoresFormState, { rules }: Match): SetScoresFormState {
+  const { filledSets, visibleSets, setScores } = form;
+  if (setScores) {
+    return { ...form, setScores: null, problem: translate('dashboard.result.alreadyWon') };
+  }
+  const error = findResultError(rules, filledSets);
+  const isLastSetOpen = error?.code === 'set_unfinished' && error.setIndex === filledSets.length - 1;
+  if (!isLastSetOpen && error?.code !== 'missing_set') return form;
+
+  const hasStrayPoints = visibleSets
+    .slice(filledSets.length)
+    .some(({ home, away }) => home !== null || away !== null);
+  return {
+    ...form,
+    invalidSetIndex: null,
+    setScores: hasStrayPoints ? null : filledSets,
+    problem: hasStrayPoints
+      ? translate('results.setScores.missing_set', { number: filledSets.length + 1 })
+      : undefined,
+  };
+}
+
+/** Returns the points that were really played. A forfeit's or retirement's were awarded. */
+function getPlayedScores({ eventCount, resultType, setScores }: MatchSnapshot) {
+  return resultType === 'played' || (!resultType && eventCount > 0) ? setScores : [];
+}
+
+/** Holds a typed result. While `problem` is set, `result` is incomplete. */
+export function useResultForm(match: Match, snapshot: MatchSnapshot) {
+  const [resultType, setResultType] = useState<ResultType>(snapshot.resultType ?? 'played');
+  const [selectedSide, selectSide] = useState(snapshot.concedingSide);
+  const playedForm = useSetScoresForm(match.rules, getPlayedScores(snapshot));
+  const scoresForm = resultType === 'retired' ? toRetirementForm(playedForm, match) : playedForm;
+  const sideOptions = CONCEDING_SIDES[resultType];
+  const concedingSide = sideOptions.find((side) => side === selectedSide);
+  const hasScores = resultType !== 'forfeit';
+
+  const result: Result = {
+    resultType,
+    concedingSide,
+    setScores: hasScores ? (scoresForm.setScores ?? undefined) : undefined,
+  };
+  const sideProblem =
+    sideOptions.length > 0 && !concedingSide ? translate('dashboard.result.chooseSide') : undefined;
+
+  return {
+    result,
+    resultType,
+    sideOptions,
+    scoresForm: hasScores ? scoresForm : null,
+    problem: sideProblem ?? (hasScores ? scoresForm.problem : undefined),
+    setResultType,
+    selectSide,
+  };
+}

@@ -1,0 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { Tournament } from '@/api';
+import {
+  ConnectionBanner,
+  EmptyState,
+  getVisibleData,
+  QueryPlaceholder,
+  Screen,
+  Skeleton,
+  useGoBack,
+} from '@/components/ui';
+import { translate } from '@/i18n';
+import { useTournamentRoom } from '@/queries/rooms';
+import { useScheduleQuery } from '@/queries/schedule';
+import { useTournamentQuery } from '@/queries/tournaments';
+import { radii } from '@/theme';
+
+import { DashboardLayout } from './dashboard-layout';
+import { DashboardProvider } from './dashboard-provider';
+import { SetupView } from './setup-view';
+
+const SKELETON = (
+  <>
+    <Skeleton height={48} radius={radii.control} />
+    <Skeleton height={56} radius={radii.control} />
+    <Skeleton height={200} radius={radii.card} />
+    <Skeleton height={200} radius={radii.card} />
+  </>
+);
+
+export function DashboardScreen() {
+  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
+  const tournamentQuery = useTournamentQuery(tournamentId);
+  const scheduleQuery = useScheduleQuery(tournamentId);
+  const tournament = getVisibleData(tournamentQuery);
+  const schedule = getVisibleData(scheduleQuery);
+  const isRunning = tournament?.status === 'running';
+  const { isStale } = useTournamentRoom(tournamentId, { isSettled: !isRunning });
+  const error = tournamentQuery.error ?? scheduleQuery.error;
+  const isFetching = tournamentQuery.isFetching || scheduleQuery.isFetching;
+  const refetch = () => Promise.all([tournamentQuery.refetch(), scheduleQuery.refetch()]);
+
+  const renderFrame = (children: ReactNode) => (
+    <Screen title={translate('dashboard.title')} fallbackHref={`/tournaments/${tournamentId}`}>
+      {children}
+    </Screen>
+  );
+
+  if (tournament && (!tournament.isOrganizer || tournament.status === 'cancelled')) {
+    return renderFrame(<UnavailableState tournament={tournament} />);
+  }
+  if (tournament?.status === 'draft' || tournament?.status === 'open') {
+    return <SetupView tournament={tournament} refreshError={error} onRefresh={refetch} />;
+  }
+  // An empty schedule predates generation, and its refetch is on the way.
+  if (!tournament || !schedule?.matches.length) {
+    const query = { data: undefined, error, isFetching, refetch };
+    return renderFrame(<QueryPlaceholder query={query} skeleton={SKELETON} />);
+  }
+
+  const staleMessage = isRunning && isStale ? translate('dashboard.staleScores') : undefined;
+  return (
+    <DashboardProvider tournament={tournament} schedule={schedule}>
+      <DashboardLayout
+        banner={<ConnectionBanner error={error} message={staleMessage} />}
+        onRefresh={refetch}
+      />
+    </DashboardProvider>
+  );
+}
+
+function UnavailableState({ tournament }: { tournament: Tournament }) {
+  const goBack = useGoBack(`/tournaments/${tournament.id}`);
+  const reason = tournament.isOrganizer ? 'cancelled' : 'notOrganizer';
+  return (
+    <EmptyState
+      icon={tournament.isOrganizer ? 'close-circle-outline' : 'lock-closed-outline'}
+      title={translate(`dashboard.unavailable.${reason}Title`)}
+      message={translate(`dashboard.unavailable.${reason}`)}
+      action={{ label: translate('dashboard.unavailable.viewTournament'), onPress: goBack }}
+    />
+  );
+}
