@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createApiClient, createSocketClient, type Session } from '@/api';
 import type { DeviceAdapters } from '@/device';
+import { getDraftKey } from '@/features/wizard/draft-store';
 import { connectQueryManagers, createQueryClient } from '@/queries/client';
 import { connectLiveUpdates } from '@/queries/live-updates';
 import { persistQueryCache } from '@/queries/persistence';
@@ -53,6 +54,9 @@ export function createServices(adapters: DeviceAdapters) {
       focusManager.subscribe((isFocused) => isFocused && scoring.reconcileLogs()),
       sessionStore.subscribe(({ session }, previous) => {
         if (session?.token !== previous.session?.token) switchSession(session);
+        if (previous.session && !session) {
+          adapters.storage.removeItem(getDraftKey(previous.session.account.id)).catch(console.warn);
+        }
       }),
     ];
     // An unreadable session leaves the user signed out rather than on the splash screen.

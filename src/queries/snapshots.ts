@@ -1,7 +1,7 @@
 import { queryOptions, skipToken, useQuery, type QueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Match, MatchSnapshot } from '@/api';
+import type { Match, MatchSnapshot, MatchStatus } from '@/api';
 
 import { queryKeys } from './keys';
 
@@ -18,7 +18,6 @@ export const snapshotsQuery = queryOptions<SnapshotEntries>({
   queryKey: queryKeys.matchSnapshots,
   queryFn: skipToken,
   gcTime: Infinity,
-  structuralSharing: false,
   meta: { isPersisted: false },
 });
 
@@ -63,15 +62,39 @@ export function useMatchSnapshot(match: Match): MatchSnapshot {
 
 /** Returns `matches` with their newest snapshots. A match that has not changed keeps its identity. */
 export function useLiveMatches(matches: Match[]): Match[] {
-  const { data: entries } = useQuery(snapshotsQuery);
+  // Structural sharing keeps this array's identity when only other matches have changed.
+  const { data: snapshots } = useQuery({
+    ...snapshotsQuery,
+    select: (entries) => matches.map((match) => entries[match.id]?.snapshot),
+  });
   return useMemo(
     () =>
-      matches.map((match) => {
-        const snapshot = selectNewest(match, entries?.[match.id]?.snapshot);
+      matches.map((match, index) => {
+        const snapshot = selectNewest(match, snapshots?.[index]);
         return snapshot.matchVersion === match.snapshot.matchVersion
           ? match
           : { ...match, snapshot };
       }),
-    [matches, entries],
+    [matches, snapshots],
   );
+}
+
+/** Groups `matches` by their newest status, and re-renders when a status changes, not on a point. */
+export function useMatchesByStatus(matches: Match[]): Record<MatchStatus, Match[]> {
+  const { data: statuses } = useQuery({
+    ...snapshotsQuery,
+    select: (entries) =>
+      matches.map((match) => selectNewest(match, entries[match.id]?.snapshot).status),
+  });
+  return useMemo(() => {
+    const filterByStatus = (status: MatchStatus) =>
+      matches.filter((match, index) => (statuses?.[index] ?? match.snapshot.status) === status);
+    return {
+      scheduled: filterByStatus('scheduled'),
+      live: filterByStatus('live'),
+      awaiting_confirmation: filterByStatus('awaiting_confirmation'),
+      disputed: filterByStatus('disputed'),
+      final: filterByStatus('final'),
+    };
+  }, [matches, statuses]);
 }

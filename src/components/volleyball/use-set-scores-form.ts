@@ -45,6 +45,7 @@ export function useSetScoresForm(rules: MatchRules, initialScores: readonly SetS
   }
 
   return {
+    filledSets,
     visibleSets: drafts.slice(0, isFinished ? playedSetCount : openSetCount),
     setScores: isFinished ? filledSets.slice(0, playedSetCount) : null,
     /** The set whose typed score is illegal. A set that is still empty is not an error. */

@@ -2,12 +2,7 @@ import type { Court, Match, MatchStatus, Schedule, Tournament } from '@/api';
 import { createRequiredContext } from '@/device/create-required-context';
 
 export type MatchDialogType =
-  | 'matchMenu'
-  | 'scorer'
-  | 'reschedule'
-  | 'result'
-  | 'handOver'
-  | 'reset';
+  'matchMenu' | 'scorer' | 'reschedule' | 'result' | 'handOver' | 'reset';
 export type TournamentDialogType = 'menu' | 'findMatch' | 'shift' | 'withdraw' | 'discard';
 
 export type Dialog = { type: MatchDialogType; matchId: string } | { type: TournamentDialogType };
@@ -24,4 +19,5 @@ export interface Dashboard {
   closeDialog: () => void;
 }
 
-export const [DashboardContext, useDashboard] = createRequiredContext<Dashboard>('DashboardContext');
+export const [DashboardContext, useDashboard] =
+  createRequiredContext<Dashboard>('DashboardContext');

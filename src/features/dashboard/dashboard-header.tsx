@@ -12,7 +12,8 @@ import { useDashboard } from './dashboard-context';
 export function StageSubtitle() {
   const { schedule, matchesByStatus } = useDashboard();
   const now = useNow(CLOCK_INTERVAL_MS);
-  const currentMatch = schedule.matches.find((match) => !matchesByStatus.final.includes(match));
+  const finalMatches = new Set(matchesByStatus.final);
+  const currentMatch = schedule.matches.find((match) => !finalMatches.has(match));
   const bracket = currentMatch?.bracket;
   const stageName = bracket
     ? getRoundName(bracket.round, bracket.roundCount)

@@ -20,7 +20,10 @@ export function DisputeQueue() {
       tone="danger"
       matches={matchesByStatus.disputed}
       renderMatch={(match) => (
-        <DisputeEntry match={match} dispute={disputes?.find(({ matchId }) => matchId === match.id)} />
+        <DisputeEntry
+          match={match}
+          dispute={disputes?.find(({ matchId }) => matchId === match.id)}
+        />
       )}
     />
   );

@@ -62,7 +62,11 @@ export function SetupView({ tournament, refreshError, onRefresh }: SetupViewProp
   );
 }
 
-function NextStepButton({ tournament: { id, status, confirmedCount } }: { tournament: Tournament }) {
+function NextStepButton({
+  tournament: { id, status, confirmedCount },
+}: {
+  tournament: Tournament;
+}) {
   const router = useRouter();
   const openEnrolment = useOpenEnrolmentMutation(id);
 

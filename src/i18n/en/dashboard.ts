@@ -181,7 +181,10 @@ export const dashboardStrings = {
     effect: 'Next match: %{from} becomes %{to}',
     singleMatchHint: 'To move one match, tap it on the dashboard.',
     submit: 'Shift matches',
-    done: { later: 'Matches moved %{duration} later', earlier: 'Matches moved %{duration} earlier' },
+    done: {
+      later: 'Matches moved %{duration} later',
+      earlier: 'Matches moved %{duration} earlier',
+    },
   },
   reschedule: {
     day: 'Day',

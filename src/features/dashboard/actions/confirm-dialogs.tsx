@@ -23,7 +23,9 @@ export function ResetDialog({ match }: { match: Match }) {
 export function DiscardDialog() {
   const { tournament } = useDashboard();
   const mutation = useDiscardScheduleMutation(tournament.id);
-  return <ActionDialog action="discard" targetName={tournament.settings.name} mutation={mutation} />;
+  return (
+    <ActionDialog action="discard" targetName={tournament.settings.name} mutation={mutation} />
+  );
 }
 
 interface ActionDialogProps {

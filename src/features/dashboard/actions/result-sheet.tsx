@@ -32,7 +32,9 @@ export function ResultSheet({ match }: { match: Match }) {
     if (reasonCheck !== true) return setReasonError(reasonCheck);
     const message = translate(`dashboard.result.${isCorrection ? 'corrected' : 'saved'}`);
     decide.mutate(
-      isCorrection ? { action: 'correct', reason, ...form.result } : { action: 'enter', ...form.result },
+      isCorrection
+        ? { action: 'correct', reason, ...form.result }
+        : { action: 'enter', ...form.result },
       { onSuccess: () => finishAction(message) },
     );
   }

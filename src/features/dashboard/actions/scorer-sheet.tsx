@@ -54,7 +54,10 @@ export function ScorerSheet({ match }: { match: Match }) {
     assignCourt.mutate(scorer.id, {
       onSuccess({ assignedCount, skippedCount }) {
         const params = { name: scorer.displayName, court: match.court.label };
-        const assigned = translate('dashboard.scorer.courtAssigned', { ...params, count: assignedCount });
+        const assigned = translate('dashboard.scorer.courtAssigned', {
+          ...params,
+          count: assignedCount,
+        });
         const skipped = translate('dashboard.scorer.courtSkipped', { count: skippedCount });
         finishAction(skippedCount > 0 ? `${assigned} ${skipped}` : assigned);
       },
@@ -106,7 +109,9 @@ export function ScorerSheet({ match }: { match: Match }) {
       </Notice>
       <ConfirmDialog
         isVisible={needsHandOver}
-        title={translate('dashboard.scorer.takeOverTitle', { name: match.scorer?.displayName ?? '' })}
+        title={translate('dashboard.scorer.takeOverTitle', {
+          name: match.scorer?.displayName ?? '',
+        })}
         message={translate('dashboard.scorer.takeOverMessage')}
         confirmLabel={translate('dashboard.handOver.confirm')}
         onConfirm={() => setMatchScorer(selectedScorer, true)}

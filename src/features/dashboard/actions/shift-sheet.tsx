@@ -1,7 +1,15 @@
 import moment from 'moment';
 import { useState } from 'react';
 
-import { Chip, DetailLine, ListCard, NumberStepper, Row, SegmentedControl, Sheet } from '@/components/ui';
+import {
+  Chip,
+  DetailLine,
+  ListCard,
+  NumberStepper,
+  Row,
+  SegmentedControl,
+  Sheet,
+} from '@/components/ui';
 import { isInRange } from '@/components/volleyball/pool-format';
 import { formatDuration, formatVenueStart, translate } from '@/i18n';
 import { useShiftScheduleMutation } from '@/queries/dashboard';
@@ -69,7 +77,10 @@ export function ShiftSheet() {
     >
       <SegmentedControl
         label={translate('dashboard.shift.direction')}
-        options={DIRECTIONS.map((value) => ({ value, label: translate(`dashboard.shift.${value}`) }))}
+        options={DIRECTIONS.map((value) => ({
+          value,
+          label: translate(`dashboard.shift.${value}`),
+        }))}
         value={direction}
         onChange={setDirection}
       />

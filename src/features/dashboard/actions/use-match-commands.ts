@@ -28,7 +28,10 @@ export function useStartMatch(match: Match) {
     else showToast(translate('dashboard.actions.started', { name: scorer.displayName }));
   }
 
-  return { isStarting: isPending, startMatch: () => mutateAsync().then(handleStarted, showRefusal) };
+  return {
+    isStarting: isPending,
+    startMatch: () => mutateAsync().then(handleStarted, showRefusal),
+  };
 }
 
 /** Finalises the score that is on screen; the server refuses if it has changed since. */

@@ -23,7 +23,8 @@ function toRetirementForm(form: SetScoresFormState, { rules }: Match): SetScores
     return { ...form, setScores: null, problem: translate('dashboard.result.alreadyWon') };
   }
   const error = findResultError(rules, filledSets);
-  const isLastSetOpen = error?.code === 'set_unfinished' && error.setIndex === filledSets.length - 1;
+  const isLastSetOpen =
+    error?.code === 'set_unfinished' && error.setIndex === filledSets.length - 1;
   if (!isLastSetOpen && error?.code !== 'missing_set') return form;
 
   const hasStrayPoints = visibleSets

@@ -42,7 +42,9 @@ export function WithdrawSheet() {
           />
         )}
       />
-      {selectedTeam && <WithdrawDialog team={selectedTeam} onCancel={() => setSelectedTeam(null)} />}
+      {selectedTeam && (
+        <WithdrawDialog team={selectedTeam} onCancel={() => setSelectedTeam(null)} />
+      )}
     </Sheet>
   );
 }

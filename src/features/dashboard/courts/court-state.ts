@@ -8,7 +8,10 @@ export const CLOCK_INTERVAL_MS = 5000;
 /** Lists the courts in use. With several facilities, each label names its facility. */
 export function listCourts({ facilities }: Tournament): Court[] {
   return facilities.flatMap(({ name, courts }) =>
-    courts.map(({ id, label }) => ({ id, label: joinDetails(label, facilities.length > 1 && name) })),
+    courts.map(({ id, label }) => ({
+      id,
+      label: joinDetails(label, facilities.length > 1 && name),
+    })),
   );
 }
 

@@ -28,7 +28,10 @@ export function WaitingMatch({ match, now }: { match: Match; now: number }) {
         {hasBothTeams(match) ? (
           <StartButtons match={match} isUrgent={isDelayed} />
         ) : (
-          <DetailLine icon="hourglass-outline" text={translate('dashboard.court.waitingForTeams')} />
+          <DetailLine
+            icon="hourglass-outline"
+            text={translate('dashboard.court.waitingForTeams')}
+          />
         )}
       </Row>
     </>
@@ -38,18 +41,26 @@ export function WaitingMatch({ match, now }: { match: Match; now: number }) {
 function StartButtons({ match, isUrgent }: { match: Match; isUrgent: boolean }) {
   const { hasOtherScorers, openDialog } = useDashboard();
   const { startMatch, isStarting } = useStartMatch(match);
-  const mainProps = { fill: true, size: 'small', variant: isUrgent ? 'primary' : 'secondary' } as const;
+  const mainProps = {
+    fill: true,
+    size: 'small',
+    variant: isUrgent ? 'primary' : 'secondary',
+  } as const;
   const startProps = { isLoading: isStarting, onPress: startMatch };
 
   if (match.scorer) {
-    return <Button {...mainProps} {...startProps} label={translate('dashboard.actions.startNow')} />;
+    return (
+      <Button {...mainProps} {...startProps} label={translate('dashboard.actions.startNow')} />
+    );
   }
   return (
     <>
       <Button
         {...mainProps}
         label={translate(`dashboard.actions.${hasOtherScorers ? 'assignScorer' : 'enterResult'}`)}
-        onPress={() => openDialog({ type: hasOtherScorers ? 'scorer' : 'result', matchId: match.id })}
+        onPress={() =>
+          openDialog({ type: hasOtherScorers ? 'scorer' : 'result', matchId: match.id })
+        }
       />
       <Button
         {...startProps}

@@ -15,7 +15,9 @@ export function FindMatchSheet() {
         searchLabel={translate('dashboard.matches.findLabel')}
         emptyMessage={translate('dashboard.matches.noneFound')}
         autoFocus
-        getText={(match) => joinDetails(getMatchName(match), getStageName(match), match.court.label)}
+        getText={(match) =>
+          joinDetails(getMatchName(match), getStageName(match), match.court.label)
+        }
         renderRow={(match) => <MatchRow match={match} />}
       />
     </Sheet>

@@ -2,12 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Match, MatchSnapshot } from '@/api';
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/ui';
-import {
-  describeMatch,
-  getMatchName,
-  getStageName,
-  getStatusName,
-} from '@/components/volleyball';
+import { describeMatch, getMatchName, getStageName, getStatusName } from '@/components/volleyball';
 import { formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { spacing, useLayout } from '@/theme';

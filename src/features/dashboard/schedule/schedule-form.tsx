@@ -82,7 +82,12 @@ function PreviewPlaceholder({ error, onRetry }: { error: Error | null; onRetry: 
       title={translate('dashboard.schedule.noPreview')}
       message={getErrorMessage(error)}
     >
-      <Button label={translate('common.retry')} variant="secondary" size="small" onPress={onRetry} />
+      <Button
+        label={translate('common.retry')}
+        variant="secondary"
+        size="small"
+        onPress={onRetry}
+      />
     </Notice>
   );
 }
@@ -91,5 +96,7 @@ function PendingTeamsNotice({ tournamentId }: { tournamentId: string }) {
   const { data: enrolments = [] } = useEnrolmentsQuery(tournamentId);
   const count = enrolments.filter(({ status }) => status === 'pending').length;
   if (count === 0) return null;
-  return <Notice tone="warning" message={translate('dashboard.schedule.pendingTeams', { count })} />;
+  return (
+    <Notice tone="warning" message={translate('dashboard.schedule.pendingTeams', { count })} />
+  );
 }

@@ -37,16 +37,21 @@ export function PreviewSummary({ preview }: PreviewProps) {
         />
       </Row>
       <Text variant="bodyStrong" aria-live="polite">
-        {translate(`dashboard.schedule.${bracketMatchCount > 0 ? 'withBracket' : 'withoutBracket'}`, {
-          poolMatches: translate('dashboard.schedule.poolMatches', { count: poolMatchCount }),
-          teamCount: qualifierCount,
-        })}
+        {translate(
+          `dashboard.schedule.${bracketMatchCount > 0 ? 'withBracket' : 'withoutBracket'}`,
+          {
+            poolMatches: translate('dashboard.schedule.poolMatches', { count: poolMatchCount }),
+            teamCount: qualifierCount,
+          },
+        )}
       </Text>
     </Card>
   );
 }
 
-export function PreviewWarnings({ preview: { overrunMinutes, typicalMatchMinutes } }: PreviewProps) {
+export function PreviewWarnings({
+  preview: { overrunMinutes, typicalMatchMinutes },
+}: PreviewProps) {
   const duration = formatDuration(moment.duration(overrunMinutes, 'minutes').asMilliseconds());
   return (
     <>

@@ -39,7 +39,10 @@ export function createDefaultSettings(tournament: Tournament, now: number): Sett
   return {
     ...getDefaultHours(settings, now),
     poolCount,
-    advancePerPool: Math.min(settings.advancePerPool, getAdvanceRange(confirmedCount, poolCount).max),
+    advancePerPool: Math.min(
+      settings.advancePerPool,
+      getAdvanceRange(confirmedCount, poolCount).max,
+    ),
     slotMinutes: 60,
     hasThirdPlaceMatch: false,
   };
