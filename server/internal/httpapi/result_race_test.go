@@ -69,7 +69,8 @@ func TestConfirmDisputeUndoAndSweepRacingEndInOneConsistentState(t *testing.T) {
 		actions := match.listActions()
 		require.Len(t, actions, 1)
 		final := match.Organizer.GetSchedule(match.TournamentID).Matches[1]
-		require.Equal(t, statesByOutcome[outcome], state{match.getSnapshot().Status, actions[0], describeTeams(final)}, "%+v", outcome)
+		actual := state{match.getSnapshot().Status, actions[0], describeTeams(final)}
+		require.Equal(t, statesByOutcome[outcome], actual, "%+v", outcome)
 		require.Equal(t, outcome.isUndone, match.getSnapshot().EventCount > match.Snapshot.EventCount)
 	}
 }
