@@ -59,6 +59,23 @@ export function buildMatch({ id = 'match-1', snapshot, ...overrides }: MatchOver
   };
 }
 
+/** A match that the home team has won 21–18, 21–15, awaiting confirmation. */
+export function buildEndedMatch(snapshot: Partial<MatchSnapshot> = {}): Match {
+  return buildMatch({
+    snapshot: {
+      status: 'awaiting_confirmation',
+      setScores: [
+        { home: 21, away: 18 },
+        { home: 21, away: 15 },
+      ],
+      setsWon: { home: 2, away: 0 },
+      winnerSide: 'home',
+      endedAt: '2030-06-15T09:45:00Z',
+      ...snapshot,
+    },
+  });
+}
+
 export function buildMatchDetail(overrides: Partial<MatchDetail> = {}): MatchDetail {
   return {
     match: buildMatch(),
