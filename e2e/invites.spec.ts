@@ -73,7 +73,9 @@ test('a typed code opens the tournament and adds it to My games', async ({ page 
 
 test('a typed team code leads to joining the team', async ({ page }) => {
   const { api } = await createUser();
-  const team = await unwrap(api.POST('/teams', { body: { name: 'Dig Deep', discipline: 'green' } }));
+  const team = await unwrap(
+    api.POST('/teams', { body: { name: 'Dig Deep', discipline: 'green' } }),
+  );
   const params = { path: { teamId: team.id } };
   const { code } = await unwrap(api.GET('/teams/{teamId}/invite', { params }));
   await page.goto('/invite');
@@ -103,7 +105,9 @@ test('a new link removes a link holder, kills the old link, and works itself', a
   await expect(heading).toBeHidden();
 
   await holderPage.goto(`/invite/${oldInvite.code}`);
-  await expect(holderPage.getByRole('heading', { name: 'This link no longer works' })).toBeVisible();
+  await expect(
+    holderPage.getByRole('heading', { name: 'This link no longer works' }),
+  ).toBeVisible();
   const newLink = await page.getByText(/\/invite\//).innerText();
   await holderPage.goto(newLink.slice(newLink.indexOf('/invite/')));
   await expect(heading).toBeVisible();

@@ -7,6 +7,7 @@ export * from './connection';
 export * from './console';
 export * from './environment';
 export * from './fixtures';
+export * from './location';
 export * from './matches';
 export * from './sign-in';
 export * from './tournaments';

@@ -93,3 +93,36 @@ func TestCapacityCannotDropBelowTheConfirmedCount(t *testing.T) {
 
 	assert.Equal(t, 5, *response.RequireFieldError("capacity", api.FieldErrorCodeTooSmall).Limit)
 }
+
+func TestMatchRulesAndFormatLockWithTheSchedule(t *testing.T) {
+	t.Parallel()
+	organizer := apptest.Start(t).CreateUser("Olivia")
+	tournament := organizer.CreateFullTournament()
+	organizer.GenerateSchedule(tournament)
+
+	for field, change := range map[string]func(*api.TournamentInput){
+		"rules":          func(input *api.TournamentInput) { input.Rules.SetPoints = 15 },
+		"bracketRules":   func(input *api.TournamentInput) { input.BracketRules = new(input.Rules); input.BracketRules.BestOf = 5 },
+		"rankingRule":    func(input *api.TournamentInput) { input.RankingRule = api.RankingRuleWinsFirst },
+		"startDate":      postponeByDays(1),
+		"timeZone":       func(input *api.TournamentInput) { input.TimeZone = "UTC" },
+		"courtIds":       func(input *api.TournamentInput) { input.CourtIds = input.CourtIds[:1] },
+		"poolCount":      func(input *api.TournamentInput) { input.PoolCount++ },
+		"advancePerPool": func(input *api.TournamentInput) { input.AdvancePerPool++ },
+	} {
+		editTournament(organizer, tournament, change).RequireFieldError(field, api.FieldErrorCodeLocked)
+	}
+}
+
+func TestRunningTournamentCanBeRenamedAndExtended(t *testing.T) {
+	t.Parallel()
+	organizer := apptest.Start(t).CreateUser("Olivia")
+	tournament := organizer.CreateFullTournament()
+	organizer.GenerateSchedule(tournament)
+
+	editTournament(organizer, tournament, func(input *api.TournamentInput) {
+		input.Name, input.EndDate = "Two-day Open", addDays(input.EndDate, 1)
+	}).RequireSuccess()
+
+	assert.Equal(t, []string{"Two-day Open"}, discoverNames(organizer, nearRimini))
+}
