@@ -9,6 +9,7 @@ export * from './environment';
 export * from './fixtures';
 export * from './location';
 export * from './matches';
+export * from './schedule';
 export * from './sign-in';
 export * from './tournaments';
 export * from './users';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Standing } from '@/api';
 import { Column, Dot, Row, Text, Touchable } from '@/components/ui';
 import { translate } from '@/i18n';
-import { colors, spacing } from '@/theme';
+import { colors, spacing, useLayout } from '@/theme';
 
 import { StandingsTotals } from './standings-totals';
 import { TeamCrest } from './team-crest';
@@ -20,6 +20,7 @@ type StandingsEntryProps = {
 export function StandingsEntry(props: StandingsEntryProps) {
   const { standing, nextTeamName, isAdvancing, isOwnTeam, liveScore } = props;
   const [isExpanded, setIsExpanded] = useState(false);
+  const { isCompact } = useLayout();
 
   return (
     <View>
@@ -32,7 +33,7 @@ export function StandingsEntry(props: StandingsEntryProps) {
         <Text variant="score" color="textSecondary" align="center" style={styles.rank}>
           {standing.rank}
         </Text>
-        <TeamCrest team={standing.team} size={24} />
+        {!isCompact && <TeamCrest team={standing.team} size={24} />}
         <Column fill gap="none">
           <Text
             variant="control"

@@ -26,7 +26,7 @@ export function StandingsTotals({ standing, nextTeamName }: StandingsTotalsProps
 
   return (
     <Column gap="sm" style={styles.panel}>
-      <Row wrap gap="none" align="flex-start" style={styles.grid}>
+      <Row wrap gap="none" align="flex-start">
         {totals.map(({ name, value }) => (
           <Column key={name} accessible gap="none" style={styles.total}>
             <Text variant="score">{value}</Text>
@@ -50,10 +50,10 @@ const styles = StyleSheet.create({
   panel: {
     marginHorizontal: spacing.md,
     marginBottom: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.inner,
     backgroundColor: colors.background,
   },
-  grid: { rowGap: spacing.sm },
-  total: { width: '33.3%' },
+  total: { width: '33.3%', paddingVertical: spacing.xs },
 });

@@ -6,13 +6,14 @@ import { Text, useNow } from '@/components/ui';
 import { describeSets, getSideName } from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
 import { getMatchWinner } from '@/scoring/rules/sets';
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 const COUNTDOWN_INTERVAL_MS = 500;
 
 /** The strip under the score. It shows the format between highlights, so its height is constant. */
 export function Callout({ match }: { match: Match }) {
   const highlight = getHighlight(match, useNow(COUNTDOWN_INTERVAL_MS));
+  const { isCompact } = useLayout();
   if (!highlight) {
     return (
       <View style={styles.strip}>
@@ -24,7 +25,12 @@ export function Callout({ match }: { match: Match }) {
   }
   return (
     <View style={[styles.strip, { backgroundColor: colors[highlight.side] }]}>
-      <Text variant="heading" color="onAccent" align="center" numberOfLines={1}>
+      <Text
+        variant={isCompact ? 'subheading' : 'heading'}
+        color="onAccent"
+        align="center"
+        numberOfLines={1}
+      >
         {joinDetails(highlight.label, getSideName(match, highlight.side))}
       </Text>
     </View>
@@ -49,7 +55,8 @@ function getHighlight(match: Match, now: number): { label: string; side: Side } 
   if (play.timeout && remainingMs > 0) {
     // The cap absorbs a device clock that runs behind the scorer's.
     const seconds = Math.min(match.rules.timeoutSeconds, Math.ceil(remainingMs / 1000));
-    return { label: translate('liveMatch.callout.timeout', { seconds }), side: play.timeout.side };
+    const time = moment.utc(seconds * 1000).format('m:ss');
+    return { label: translate('liveMatch.callout.timeout', { time }), side: play.timeout.side };
   }
   if (play.matchPointSide) {
     return { label: translate('labels.matchPoint'), side: play.matchPointSide };

@@ -16,7 +16,14 @@ import {
   SetPips,
   TeamCrest,
 } from '@/components/volleyball';
-import { formatDuration, formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
+import {
+  formatDuration,
+  formatVenueDay,
+  formatVenueTime,
+  joinDetails,
+  toVenueTimestamp,
+  translate,
+} from '@/i18n';
 import { getOpponent, getRequiredSetCount, SIDES } from '@/scoring/rules/sets';
 import { colors, useLayout } from '@/theme';
 
@@ -76,7 +83,13 @@ function TeamColumn({ match, side, score }: TeamColumnProps) {
             )}
           </Column>
         </Row>
-        <Text variant="bodyStrong" color={team ? 'text' : 'textSecondary'} align="center">
+        <Text
+          variant="bodyStrong"
+          color={team ? 'text' : 'textSecondary'}
+          align="center"
+          numberOfLines={3}
+          style={styles.name}
+        >
           {getSideName(match, side)}
         </Text>
       </Column>
@@ -112,10 +125,11 @@ function getHeadlineScore({ snapshot, rules }: Match): SetScore | undefined {
 function describeProgress({ snapshot, scheduledAt }: Match, now: number): string {
   const { status, startedAt, endedAt } = snapshot;
   const isLive = status === 'live';
+  const playedAt = toVenueTimestamp(startedAt ?? scheduledAt, scheduledAt);
   const stoppedAt = isLive ? now : endedAt;
   const elapsedMs = startedAt && stoppedAt ? moment(stoppedAt).diff(startedAt) : 0;
   return joinDetails(
-    isLive ? getCurrentSetName(snapshot) : formatVenueDay(scheduledAt, now),
+    isLive ? getCurrentSetName(snapshot) : formatVenueDay(playedAt, now),
     elapsedMs >= MINUTE_MS && formatDuration(elapsedMs),
   );
 }
@@ -136,6 +150,7 @@ function useScoreAnnouncement(match: Match, score: SetScore | undefined) {
 
 const styles = StyleSheet.create({
   identity: { flexGrow: 1, alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch' },
   serveSlot: { width: 20 },
   smallScore: { fontSize: 76, lineHeight: 88 },
 });

@@ -21,6 +21,7 @@ import { contentStyles } from './content-layout';
 import { openDirections } from './directions';
 
 const LONG_NAME_LENGTH = 36;
+const MAX_ARTWORK_HEIGHT = 240;
 
 type TournamentHeroProps = {
   tournament: Tournament;
@@ -32,7 +33,7 @@ type TournamentHeroProps = {
 export function TournamentHero({ tournament, firstMatchAt, buttons }: TournamentHeroProps) {
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
-  const { height } = useLayout();
+  const { height, isTablet } = useLayout();
   const { name, discipline, ageCategory, visibility, startDate, endDate } = tournament.settings;
   const [venue] = tournament.facilities;
   const dates = joinDetails(
@@ -45,7 +46,9 @@ export function TournamentHero({ tournament, firstMatchAt, buttons }: Tournament
       <CourtArtwork
         surface={venue?.surface ?? 'sand'}
         framing="hero"
-        height={insets.top + Math.round(Math.min(200, height * 0.17))}
+        height={
+          insets.top + Math.round(Math.min(MAX_ARTWORK_HEIGHT, height * (isTablet ? 0.24 : 0.17)))
+        }
       >
         <Column style={[styles.statusBarScrim, { height: insets.top }]} />
         <Row justify="space-between" style={[contentStyles.padded, styles.buttons]}>

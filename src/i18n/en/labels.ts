@@ -78,7 +78,7 @@ export const labelsStrings = {
       final: 'Final',
       semiFinal: 'SF %{slot}',
       quarterFinal: 'QF %{slot}',
-      early: 'R%{teamCount} match %{slot}',
+      early: 'R%{teamCount}-%{slot}',
     },
     thirdPlace: 'Third place',
     winner: 'Winner %{match}',

@@ -3,7 +3,7 @@ export const liveMatchStrings = {
   staleScore: 'Reconnecting. This score may be behind.',
   teamScore: '%{team} %{score}',
   callout: {
-    timeout: 'Timeout %{seconds} s',
+    timeout: 'Timeout %{time}',
     setWon: 'Set won',
     matchWon: 'Match won',
     winner: 'Winner',

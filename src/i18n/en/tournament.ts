@@ -47,10 +47,10 @@ export const tournamentStrings = {
     openEnrolment: {
       pending: 'It is a draft: no team can enrol yet.',
       public: 'Teams nearby can find it in Discover.',
-      private: 'Only people with the link can see it.',
+      private: 'Only for people with the link.',
     },
     shareInvite: 'Send the link or show the QR code.',
-    teams: '%{confirmedCount} of %{capacity} in. You can add teams by name too.',
+    teams: '%{confirmedCount} of %{capacity} in. Add more by name.',
     pendingTeams: {
       one: '1 team is waiting for you.',
       other: '%{count} teams are waiting for you.',

@@ -36,7 +36,7 @@ export function MatchFilters({
 
   return (
     <>
-      <Row wrap style={{ rowGap: 0 }}>
+      <Row wrap>
         {ownTeamIds.length > 0 && (
           <Chip
             label={translate('tournament.matches.myTeam')}
