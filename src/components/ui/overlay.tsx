@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,12 @@ type OverlayProps = {
 /** A modal layer that avoids the keyboard. The scrim and Android's back button call `onClose`. */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  // iOS refuses to present a modal before the previous one is dismissed. Presenting in a later
+  // commit keeps that order when one overlay replaces another.
+  const isPresented = useDeferredValue(true, false);
   return (
     <Modal
+      visible={isPresented}
       aria-label={label}
       transparent
       statusBarTranslucent
