@@ -1,8 +1,10 @@
 import {
   completeProfile,
   createEmail,
+  createTournament,
   createUser,
   expect,
+  getInvite,
   readSignInCode,
   requestSignInCode,
   signIn,
@@ -76,4 +78,21 @@ test('a revoked session leads back to sign-in', async ({ page, user }) => {
   await page.goto('/profile');
 
   await expect(page.getByRole('button', { name: 'Send my code' })).toBeVisible();
+});
+
+test('an invite survives sign-in, a restart and the first profile form', async ({
+  openDevice,
+  user,
+}) => {
+  const tournament = await createTournament(user, { name: 'Friends Cup', visibility: 'private' });
+  const { code } = await getInvite(user, tournament.id);
+  const { page } = await openDevice(null);
+  await page.goto(`/invite/${code}`);
+
+  await signIn(page, createEmail());
+  await expect(page.getByRole('heading', { name: 'Welcome' })).toBeVisible();
+  await page.reload();
+  await completeProfile(page, 'Zoë Müller');
+
+  await expect(page.getByRole('heading', { name: 'Friends Cup' })).toBeVisible();
 });

@@ -1,3 +1,5 @@
+import { BEACH_RULES } from '@dev/testing/builders';
+
 import {
   addOrganizerTeams,
   assignScorer,
@@ -17,6 +19,7 @@ import {
   test,
   type TestUser,
 } from '../support';
+import { expectSyncStatus, tapEvents } from '../support/console';
 
 /** Gives `user` matches to play and to score in one tournament, and a draft of their own. */
 async function addGames(user: TestUser, teamNames: string[]) {
@@ -86,4 +89,19 @@ test('My games of an organizer, with long names', async ({ openDevice }) => {
   await page.goto('/my-games');
   await expect(page.getByText('Ready offline', { exact: true })).toBeVisible();
   await captureScreen(page, 'my-games/long-names');
+});
+
+test('My games with a result that is not sent', async ({ openDevice }) => {
+  const { scorer } = await createAssignedMatch({
+    rules: { ...BEACH_RULES, bestOf: 1, setPoints: 5 },
+  });
+  const { page, connection } = await openDevice(scorer);
+  await page.goto('/my-games');
+  await page.getByRole('button', { name: 'Start scoring' }).click();
+  await expectSyncStatus(page, 'Synced');
+  await connection.cut();
+  await tapEvents(page, 'HHAHHHE');
+  await page.goto('/my-games');
+  await expect(page.getByText('Result not sent yet')).toBeVisible();
+  await captureScreen(page, 'my-games/unsent-result');
 });

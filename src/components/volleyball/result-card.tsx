@@ -31,17 +31,24 @@ export function ResultCard({ match, setScores, tag }: ResultCardProps) {
         </Text>
         {tag}
       </Row>
-      <Row align="flex-start">
-        <Team match={match} side="home" score={setsWon} />
-        <Text
-          variant="scoreHero"
-          allowFontScaling={false}
-          style={isCompact ? styles.compactSetsWon : styles.setsWon}
-        >
-          {formatScore(setsWon)}
-        </Text>
-        <Team match={match} side="away" score={setsWon} />
-      </Row>
+      <Column gap="none">
+        <Row>
+          <Crest match={match} side="home" />
+          <Text
+            variant="scoreHero"
+            align="center"
+            allowFontScaling={false}
+            style={isCompact ? styles.compactSetsWon : styles.setsWon}
+          >
+            {formatScore(setsWon)}
+          </Text>
+          <Crest match={match} side="away" />
+        </Row>
+        <Row gap="lg" align="flex-start" justify="space-between">
+          <TeamName match={match} side="home" score={setsWon} />
+          <TeamName match={match} side="away" score={setsWon} />
+        </Row>
+      </Column>
       {setScores.map((score, index) => (
         <SetRow key={index} score={score} setNumber={index + 1} />
       ))}
@@ -55,14 +62,20 @@ function getSideColor({ score, side }: SideProps) {
   return score[side] < score[getOpponent(side)] ? 'textSecondary' : 'text';
 }
 
-function Team({ match, ...props }: SideProps & { match: Match }) {
+function Crest({ match, side }: { match: Match; side: Side }) {
   return (
-    <Column fill gap="sm" align="center">
-      <TeamCrest team={getSideTeam(match, props.side)} size={56} />
-      <Text variant="bodyStrong" color={getSideColor(props)} align="center" style={styles.name}>
-        {getSideName(match, props.side)}
-      </Text>
+    <Column fill align="center">
+      <TeamCrest team={getSideTeam(match, side)} size={56} />
     </Column>
+  );
+}
+
+/** A short name is centred under its crest; a long one grows inwards, up to half the card. */
+function TeamName({ match, ...props }: SideProps & { match: Match }) {
+  return (
+    <Text variant="bodyStrong" color={getSideColor(props)} align="center" style={styles.name}>
+      {getSideName(match, props.side)}
+    </Text>
   );
 }
 
@@ -94,8 +107,8 @@ function Points(props: SideProps) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  name: { maxWidth: '100%' },
+  name: { minWidth: '32%', maxWidth: '48%' },
   setName: { width: 88 },
-  setsWon: { fontSize: 72, lineHeight: 84 },
-  compactSetsWon: { fontSize: 52, lineHeight: 62 },
+  setsWon: { minWidth: '31%', fontSize: 72, lineHeight: 84 },
+  compactSetsWon: { minWidth: '31%', fontSize: 52, lineHeight: 62 },
 });

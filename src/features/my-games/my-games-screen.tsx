@@ -2,14 +2,7 @@ import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { MyGames } from '@/api';
-import {
-  Button,
-  ConnectionBanner,
-  EmptyState,
-  QueryPlaceholder,
-  Screen,
-  Skeleton,
-} from '@/components/ui';
+import { ConnectionBanner, EmptyState, QueryPlaceholder, Screen, Skeleton } from '@/components/ui';
 import { CourtIllustration } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useMyGamesQuery } from '@/queries/my-games';
@@ -17,6 +10,7 @@ import { useLiveMatches } from '@/queries/snapshots';
 import { useStoredMatches } from '@/scoring';
 import { radii } from '@/theme';
 
+import { InviteButton } from './invite-button';
 import { RunningTournamentRooms } from './running-tournament-rooms';
 import { listScoringAssignments, needsAttention } from './scoring-assignments';
 import { hasTasks, TaskSection, type Tasks } from './task-section';
@@ -80,14 +74,7 @@ export function MyGamesScreen() {
       isTab
       title={translate('myGames.title')}
       onRefresh={refetch}
-      headerRight={
-        <Button
-          variant="text"
-          icon="qr-code-outline"
-          label={translate('myGames.haveInvite')}
-          onPress={() => router.push('/invite')}
-        />
-      }
+      headerRight={<InviteButton />}
     >
       {isFocused && <RunningTournamentRooms tournaments={myGames.tournaments} />}
       {isEmpty && !query.data ? (

@@ -25,7 +25,7 @@ export function ScoringCard({ assignment }: { assignment: ScoringAssignment }) {
 
   return (
     <Card>
-      <Row>
+      <Row wrap justify="space-between">
         <Text variant="caption" color="textSecondary" style={styles.caption}>
           {joinDetails(translate('myGames.scoring.youScore'), match.court.label, start)}
         </Text>
@@ -43,4 +43,4 @@ export function ScoringCard({ assignment }: { assignment: ScoringAssignment }) {
   );
 }
 
-const styles = StyleSheet.create({ caption: { flex: 1 } });
+const styles = StyleSheet.create({ caption: { flexShrink: 1 } });

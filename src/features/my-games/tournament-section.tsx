@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import type { MyTournament } from '@/api';
-import { Card, Column, Row, SectionLabel, Text } from '@/components/ui';
+import { Card, Column, Row, SectionLabel, Tag, Text } from '@/components/ui';
 import { CourtArtwork, TournamentStatusTag } from '@/components/volleyball';
-import { formatDateRange, formatRelativeDate, joinDetails, translate } from '@/i18n';
+import { formatDateRange, formatRelativeDate, getToday, joinDetails, translate } from '@/i18n';
 import { spacing, useLayout } from '@/theme';
 
 function isPast({ summary }: MyTournament): boolean {
@@ -33,7 +33,11 @@ function MyTournamentCard({ summary, role }: MyTournament) {
             </Text>
           </Column>
           <View>
-            <TournamentStatusTag status={status} />
+            {status === 'running' && startDate > getToday() ? (
+              <Tag label={translate('labels.matchStatus.scheduled')} />
+            ) : (
+              <TournamentStatusTag status={status} />
+            )}
           </View>
         </Row>
       </Row>

@@ -38,18 +38,18 @@ export function DisputeReason(props: DecisionProps) {
 function DecisionRow(props: DecisionProps) {
   const { action, setScores, resultType, reason } = props.decision;
   return (
-    <Column gap="none" style={styles.row}>
+    <Column gap="xs" style={styles.row}>
       <Text variant="bodyStrong">
         {joinDetails(
           translate(`results.history.actions.${action}`),
           resultType && resultType !== 'played' && translate(`labels.resultType.${resultType}`),
-          setScores.map(formatScore).join(', '),
         )}
       </Text>
+      {setScores.length > 0 && <Text variant="score">{setScores.map(formatScore).join(', ')}</Text>}
       <Text variant="caption" color="textSecondary">
         {describeAuthor(props)}
       </Text>
-      {reason && <Text style={styles.reason}>{reason}</Text>}
+      {reason && <Text>{reason}</Text>}
     </Column>
   );
 }
@@ -70,5 +70,4 @@ export function DecisionHistory({ match, decisions }: { match: Match; decisions:
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  reason: { paddingTop: spacing.xs },
 });

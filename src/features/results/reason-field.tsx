@@ -27,7 +27,11 @@ export function ReasonField({ control, label, placeholder, isOptional }: ReasonF
           placeholder={placeholder}
           value={field.value}
           onChangeText={field.onChange}
-          hint={translate('results.dispute.length', { count: [...field.value.trim()].length })}
+          hint={
+            isOptional && !field.value
+              ? undefined
+              : translate('results.dispute.length', { count: [...field.value.trim()].length })
+          }
           error={fieldState.error?.message}
         />
       )}

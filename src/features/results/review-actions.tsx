@@ -52,7 +52,7 @@ export function ReviewActions({ match, onSetScore }: { match: Match; onSetScore:
   return (
     <Row gap="md" align="stretch">
       <Button
-        fill
+        fill={!canUphold}
         variant={canUphold ? 'secondary' : 'primary'}
         label={translate('results.review.setScore')}
         onPress={onSetScore}

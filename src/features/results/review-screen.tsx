@@ -9,6 +9,7 @@ import {
   QueryPlaceholder,
   Row,
   Screen,
+  SectionLabel,
   Skeleton,
 } from '@/components/ui';
 import { MatchStatusTag, TeamScoreRows } from '@/components/volleyball';
@@ -99,6 +100,7 @@ export function ReviewScreen() {
           {(isOrganizer || isCaptain) && <History match={match} onUseScore={setEditedScores} />}
         </Column>
         <Column fill={isWide}>
+          <SectionLabel title={translate('results.log.title')} />
           <AcceptedLog match={match} />
         </Column>
       </Columns>
