@@ -14,6 +14,7 @@ type Proxy struct {
 	listener        net.Listener
 	upstreamNetwork string
 	upstreamAddress string
+	observe         func(clientStream io.Reader)
 
 	mutex          sync.Mutex
 	isDisconnected bool
@@ -22,6 +23,12 @@ type Proxy struct {
 
 // Start listens on a free loopback port. upstreamNetwork is "tcp" or "unix".
 func Start(upstreamNetwork, upstreamAddress string) (*Proxy, error) {
+	return StartObserved(upstreamNetwork, upstreamAddress, func(io.Reader) {})
+}
+
+// StartObserved is Start with a function that sees each connection's client stream. What it reads is
+// forwarded as it reads, and the rest is forwarded after it returns.
+func StartObserved(upstreamNetwork, upstreamAddress string, observe func(clientStream io.Reader)) (*Proxy, error) {
 	listener, err := net.Listen("tcp", "127.0.0.1:0")
 	if err != nil {
 		return nil, fmt.Errorf("listen: %w", err)
@@ -30,6 +37,7 @@ func Start(upstreamNetwork, upstreamAddress string) (*Proxy, error) {
 		listener:        listener,
 		upstreamNetwork: upstreamNetwork,
 		upstreamAddress: upstreamAddress,
+		observe:         observe,
 		connections:     map[net.Conn]struct{}{},
 	}
 	go proxy.acceptConnections()
@@ -86,6 +94,7 @@ func (p *Proxy) forwardConnection(downstream net.Conn) {
 	}
 	// A copy ends when either side closes, which is the normal end of a connection.
 	go func() {
+		p.observe(io.TeeReader(downstream, upstream))
 		_, _ = io.Copy(upstream, downstream)
 		_ = upstream.Close()
 	}()
