@@ -41,7 +41,12 @@ func (s *Service) tryAppendEvents(ctx context.Context, userID, matchID uuid.UUID
 
 	newEvents := selectNewEvents(batch.Events, stored.HeldEventIds)
 	if len(newEvents) == 0 {
-		return buildMatchSnapshot(stored.Match, location), false, nil
+		snapshot = buildMatchSnapshot(stored.Match, location)
+		// The first attempt may have been committed by an instance that failed before its broadcast.
+		if isSameID(stored.Match.ScorerID, userID) {
+			s.broadcaster.PublishMatch(api.MatchMessageTypeMatchStatus, snapshot)
+		}
+		return snapshot, false, nil
 	}
 	if err := checkScoringPermission(stored, userID, batch); err != nil {
 		return snapshot, false, err
