@@ -1231,7 +1231,7 @@ components:
           type: string
           description: The path in the request, such as rules.setPoints.
         code: { $ref: '#/components/schemas/FieldErrorCode' }
-        limit: { $ref: '#/components/schemas/Count' }
+        limit: { type: integer, minimum: -2147483648, maximum: 2147483647 }
         value:
           type: string
           description: The entry of a list that is at fault, such as a duplicate team name.

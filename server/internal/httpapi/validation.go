@@ -33,7 +33,11 @@ var formatValidators = map[string]openapi3.StringFormatValidator{
 
 func newTimeValidator(layout string) openapi3.StringFormatValidator {
 	return openapi3.NewCallbackValidator(func(text string) error {
-		_, err := time.Parse(layout, text)
+		parsedTime, err := time.Parse(layout, text)
+		if err == nil {
+			// Parse accepts a UTC offset of 24 hours, which cannot be written back as JSON.
+			_, err = parsedTime.MarshalJSON()
+		}
 		return err
 	})
 }

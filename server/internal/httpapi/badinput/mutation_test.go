@@ -59,7 +59,10 @@ func (o operation) listMutations(validInput map[string]any) []mutation {
 	for _, parameter := range o.parameters {
 		name := parameter.Value.Name
 		for _, replacement := range listCandidates(parameter.Value.Schema, validInput["parameters"].(map[string]any)[name]) {
-			mutations = append(mutations, mutation{[]any{"parameters", name}, replacement})
+			// An empty path segment selects another route.
+			if replacement.value != "" || parameter.Value.In != openapi3.ParameterInPath {
+				mutations = append(mutations, mutation{[]any{"parameters", name}, replacement})
+			}
 		}
 	}
 	if schema := o.getBodySchema(); schema != nil {
