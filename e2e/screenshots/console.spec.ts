@@ -136,10 +136,13 @@ test('console: refusals', async ({ openDevice }) => {
   const { scorer, organizer, tournament, match, params } = await createScoredMatch(
     formatRallies(17, 15),
   );
-  const { page } = await openDevice(scorer);
+  const { page, connection } = await openDevice(scorer);
   await openConsole(page, match.id);
-  await scoreEvents(scorer, match.id, 'A');
+  await connection.cut();
   await tapEvents(page, 'H');
+  await scoreEvents(scorer, match.id, 'A');
+  await connection.restore();
+  await page.reload();
   await captureWhenVisible(page, 'This phone had 18–15', 'another-scorer');
 
   await organizer.api.POST('/matches/{matchId}/reset', { params });

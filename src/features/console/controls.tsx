@@ -121,7 +121,12 @@ function EndSetButton({ isMatchWon, layout, recordEvent }: ControlsProps) {
       onPress={() => recordEvent('set_end')}
       style={[styles.control, styles.endSet]}
     >
-      <ConsoleText variant="button" size={25 * layout.typeScale} color="onAccent">
+      <ConsoleText
+        variant="button"
+        size={25 * layout.typeScale}
+        color="onAccent"
+        style={{ width: 76 * layout.typeScale }}
+      >
         {label}
       </ConsoleText>
     </Touchable>

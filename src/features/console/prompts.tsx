@@ -19,7 +19,7 @@ interface SideSwitchPromptProps {
 
 export function SideSwitchPrompt({ width, onSwitch, onKeep }: SideSwitchPromptProps) {
   const isWide = width >= MIN_WIDE_WIDTH;
-  const size = isWide ? 32 : fitFontSize(6, width - sizes.touchTarget - spacing.sm, 26);
+  const size = isWide ? 32 : fitFontSize(6, width - sizes.touchTarget - spacing.sm, 24);
 
   return (
     <View style={[styles.sideSwitch, { width }]}>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
+    paddingHorizontal: spacing.xs,
   },
   shrink: { flexShrink: 1 },
   sideSwitch: {

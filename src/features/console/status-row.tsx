@@ -113,5 +113,5 @@ function BannerBox({ match, banner, width, height }: BannerBoxProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  banner: { flex: 1, justifyContent: 'center', borderRadius: radii.card },
+  banner: { flex: 1, justifyContent: 'center', paddingHorizontal: 6, borderRadius: radii.card },
 });

@@ -13,6 +13,8 @@ import type { RecordEvent } from './use-record-event';
 
 const BORDER_WIDTH = 4;
 const MIN_NAME_SIZE = 15;
+/** Tabular figures are wider than the average letter. */
+const DIGIT_WIDTH_IN_GLYPHS = 1.08;
 
 interface TeamHalfProps {
   side: Side;
@@ -47,7 +49,8 @@ export const TeamHalf = memo(function TeamHalf(props: TeamHalfProps) {
   const markColor = isHighlighted ? 'onAccent' : side;
   const backgroundColor = isHighlighted ? colors[side] : colors.consoleBackground;
   const textWidth = halfWidth - 2 * (BORDER_WIDTH + spacing.sm);
-  const scoreSize = fitFontSize(Math.max(2, props.digitCount), textWidth, halfHeight * 0.42);
+  const scoreGlyphCount = Math.max(2, props.digitCount) * DIGIT_WIDTH_IN_GLYPHS;
+  const scoreSize = fitFontSize(scoreGlyphCount, textWidth, halfHeight * 0.42);
 
   return (
     <Touchable

@@ -15,7 +15,7 @@ export const consoleStrings = {
   firstServe: {
     title: 'Change serve',
     label: 'Change serve: %{team} to serve first',
-    detail: '%{team} to serve first',
+    detail: 'Tap if %{team} serve first',
   },
   sideSwitch: { title: 'Switch sides', keep: 'Keep the sides as they are' },
   timeout: {

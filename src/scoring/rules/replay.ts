@@ -70,7 +70,16 @@ function applyPoint(
   if (state.phase !== 'in_play') return null;
   const currentSet = addPoint(state.currentSet, side);
   const phase = getSetWinner(rules, state.previousSets.length, currentSet) ? 'set_won' : 'in_play';
-  return { ...state, phase, currentSet, servingSide: side, origin: { event, state } };
+  // Fields are listed because spreading `state` makes a replay several times slower.
+  return {
+    phase,
+    previousSets: state.previousSets,
+    currentSet,
+    firstServingSide: state.firstServingSide,
+    servingSide: side,
+    remainingTimeouts: state.remainingTimeouts,
+    origin: { event, state },
+  };
 }
 
 function applyTimeout(state: MatchState, event: PointEvent, side: Side): MatchState | null {
