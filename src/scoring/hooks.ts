@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { Match, SetScore } from '@/api';
@@ -44,17 +45,24 @@ export function useLogState<Value>(selector: (state: LogState) => Value): Value 
   return useStore(useUserScoring().store, selector);
 }
 
+const subscribeToNothing = () => () => undefined;
+
+/** Follows the logs only while the screen is focused, so a tap does not render screens beneath. */
+function useFocusedLogs(): Record<string, LocalLog> {
+  const { store } = useUserScoring();
+  const subscribe = useIsFocused() ? store.subscribe : subscribeToNothing;
+  return useSyncExternalStore(subscribe, () => store.getState().logs);
+}
+
 /** Returns the number of unacknowledged events across the user's matches. */
 export function usePendingEventCount(): number {
-  return useLogState(({ logs }) =>
-    Object.values(logs).reduce((count, log) => count + getPendingCount(log), 0),
-  );
+  return Object.values(useFocusedLogs()).reduce((count, log) => count + getPendingCount(log), 0);
 }
 
 /** Returns the stored matches, soonest first. */
 export function useStoredMatches(): StoredMatch[] {
   const { userId } = useUserScoring();
-  const logs = useLogState((state) => state.logs);
+  const logs = useFocusedLogs();
   return useMemo(
     () =>
       Object.values(logs)

@@ -42,5 +42,6 @@ export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { UnsavedChangesGuard } from './unsaved-changes-guard';
 export { useGoBack } from './use-go-back';
+export { useLeaveGuard } from './use-leave-guard';
 export { useNow } from './use-now';
 export { useRefreshControl } from './use-refresh-control';

@@ -1,17 +1,12 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
-
 import { translate } from '@/i18n';
 
 import { ConfirmDialog } from './confirm-dialog';
+import { useLeaveGuard } from './use-leave-guard';
 
 /** While `hasChanges`, asks before any navigation removes the screen, the back gesture included. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
-  if (!blockedAction) return null;
+  const { isBlocked, leave, stay } = useLeaveGuard(hasChanges);
+  if (!isBlocked) return null;
 
   return (
     <ConfirmDialog
@@ -19,11 +14,8 @@ export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }) {
       title={translate('common.unsavedChanges.title')}
       confirmLabel={translate('common.unsavedChanges.discard')}
       cancelLabel={translate('common.unsavedChanges.keepEditing')}
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
-      }}
-      onCancel={() => setBlockedAction(null)}
+      onConfirm={leave}
+      onCancel={stay}
     />
   );
 }

@@ -1,8 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState } from 'react';
-
-import { Button, ConfirmDialog } from '@/components/ui';
+import { Button, ConfirmDialog, useLeaveGuard } from '@/components/ui';
 import { translate } from '@/i18n';
 
 interface LeaveConfirmationProps {
@@ -17,16 +13,8 @@ export function LeaveConfirmation({
   isMatchWon,
   onSendResult,
 }: LeaveConfirmationProps) {
-  const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasStarted, ({ data }) => setBlockedAction(data.action));
-  if (!blockedAction) return null;
-
-  const stay = () => setBlockedAction(null);
-  const leave = () => {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
-  };
+  const { isBlocked, leave, stay } = useLeaveGuard(hasStarted);
+  if (!isBlocked) return null;
 
   return isMatchWon ? (
     <ConfirmDialog
