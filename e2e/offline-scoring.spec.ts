@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { formatRallies, INDOOR_RULES } from '@dev/cases/event-notation';
+import { formatRallies } from '@dev/cases/event-notation';
 import { readScoringCases } from '@dev/cases/scoring-cases';
 
 import {
