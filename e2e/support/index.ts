@@ -11,5 +11,6 @@ export * from './location';
 export * from './matches';
 export * from './schedule';
 export * from './sign-in';
+export * from './teams';
 export * from './tournaments';
 export * from './users';
