@@ -9,6 +9,7 @@ import {
   expect,
   formatSets,
   holdRequests,
+  LONG_NAME,
   scoreEvents,
   test,
 } from '../support';
@@ -38,7 +39,7 @@ test('live match', async ({ device: { page, connection } }) => {
 test('live match with long names', async ({ openDevice }) => {
   const { match, scorer } = await createAssignedMatch({
     name: 'Campionato Amatoriale della Riviera Romagnola, Edizione 2030',
-    homeName: 'Associazione Sportiva Dilettantistica Pallavolo San Giuliano',
+    homeName: LONG_NAME,
     awayName: 'Die Unaussprechlichen Strandvolleyballfreunde aus Warnemünde',
     rules: {
       bestOf: 5,

@@ -17,6 +17,7 @@ import {
   formatSets,
   generateSchedule,
   holdRequests,
+  LONG_NAME,
   scoreEvents,
   TEAM_NAMES,
   test,
@@ -97,8 +98,7 @@ test('running tournament, for a captain', async ({ device: { page, connection },
   const organizer = await createUser({ displayName: 'Olga Ferri' });
   const tournament = await createTournament(organizer);
   await enrolTeam(user, tournament, 'Reef Sharks');
-  const longName = 'Associazione Sportiva Dilettantistica Pallavolo San Giuliano';
-  await addOrganizerTeams(organizer, tournament.id, [...TEAM_NAMES.slice(1, 7), longName]);
+  await addOrganizerTeams(organizer, tournament.id, [...TEAM_NAMES.slice(1, 7), LONG_NAME]);
   const { matches } = await generateSchedule(organizer, tournament, { hasThirdPlaceMatch: true });
   await enterResults(organizer, matches.slice(0, 8));
   await startMatches(organizer, matches.slice(8, 10));
@@ -112,6 +112,9 @@ test('running tournament, for a captain', async ({ device: { page, connection },
   await captureScreen(page, 'tournament/own-team');
   await selectTab(page, 'Matches');
   await captureScreen(page, 'tournament/matches');
+  await page.getByRole('button', { name: 'Team', exact: true }).click();
+  await captureScreen(page, 'tournament/team-picker');
+  await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('checkbox', { name: 'Still to play' }).click();
   await scrollPastHero(page, 300);
   await captureScreen(page, 'tournament/matches-to-play');

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing, type ColorName } from '@/theme';
+import { colors, radii, sizes, spacing, useLayout, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -45,6 +45,7 @@ export function Button({
   'aria-label': accessibleName = label,
   testID,
 }: ButtonProps) {
+  const { isCompact } = useLayout();
   const isText = variant === 'text' || variant === 'dangerText';
   const isSmall = isText || size === 'small';
   const foreground = disabled ? 'textDisabled' : VARIANTS[variant].foreground;
@@ -65,7 +66,12 @@ export function Button({
         disabled={disabled || isLoading}
         onPress={() => onPress()}
         testID={testID}
-        style={[styles.button, isSmall && styles.small, { backgroundColor }]}
+        style={[
+          styles.button,
+          isSmall && styles.small,
+          isCompact && styles.compact,
+          { backgroundColor },
+        ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
         {!isLoading && icon && <Icon name={icon} color={foreground} size={isSmall ? 18 : 21} />}
@@ -97,5 +103,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   small: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  compact: { paddingHorizontal: 10 },
   label: { flexShrink: 1 },
 });

@@ -24,19 +24,20 @@ type MonthCalendarProps = {
 
 /** One month's grid. Each day is a button named by its full date, such as "12 June 2027". */
 export function MonthCalendar({ month, minDate, maxDate, ...dayProps }: MonthCalendarProps) {
+  const isOutOfRange = (date: string) => date < (minDate ?? date) || date > (maxDate ?? date);
   return (
     <Calendar
       key={month}
       current={month}
-      minDate={minDate}
-      maxDate={maxDate}
       firstDay={MONDAY}
       hideExtraDays
       theme={THEME}
       style={styles.calendar}
       customHeader={WeekdayHeader}
-      dayComponent={({ date, state }) =>
-        date && <Day {...dayProps} date={date.dateString} disabled={state === 'disabled'} />
+      dayComponent={({ date }) =>
+        date && (
+          <Day {...dayProps} date={date.dateString} disabled={isOutOfRange(date.dateString)} />
+        )
       }
     />
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, radii, sizes, spacing } from '@/theme';
+import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -27,6 +27,7 @@ export function SegmentedControl<Value extends string | number | boolean>({
   disabled,
   style,
 }: SegmentedControlProps<Value>) {
+  const { isCompact } = useLayout();
   const isTabList = role === 'tab';
   return (
     <View
@@ -48,7 +49,9 @@ export function SegmentedControl<Value extends string | number | boolean>({
             onPress={() => onChange(option.value)}
             style={styles.target}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[styles.segment, isCompact && styles.compact, isSelected && styles.selected]}
+            >
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
               <Text variant="control" color={color} align="center" style={styles.label}>
                 {option.label}
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     borderRadius: radii.inner,
   },
+  compact: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.text },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.6 },

@@ -10,6 +10,8 @@ import { Mark } from './mark';
 import { getSideName, getSideTeam } from './match-labels';
 import { TeamCrest } from './team-crest';
 
+const MAX_SPACIOUS_SET_COUNT = 3;
+
 type TeamScoreRowsProps = {
   match: Match;
   /** Shows sets won in place of each finished set's points, for a narrow card. */
@@ -24,6 +26,7 @@ type TeamScoreRowsProps = {
 export function TeamScoreRows({ match, isCompact, ownTeamIds, hasSideColors }: TeamScoreRowsProps) {
   const snapshot = useMatchSnapshot(match);
   const { finishedScores, currentScore } = splitScores(match, snapshot, isCompact);
+  const isDense = finishedScores.length > MAX_SPACIOUS_SET_COUNT;
 
   return (
     <Column gap="xs">
@@ -44,9 +47,9 @@ export function TeamScoreRows({ match, isCompact, ownTeamIds, hasSideColors }: T
               {getSideName(match, side)}
             </Text>
             {!isCompact && getServingSide(snapshot) === side && <Mark size={16} />}
-            <Row gap="xs">
+            <Row gap={isDense ? 'xs' : 'sm'}>
               {finishedScores.map((score, index) => (
-                <FinishedScore key={index} score={score} side={side} />
+                <FinishedScore key={index} score={score} side={side} isDense={isDense} />
               ))}
               {currentScore && (
                 <View style={styles.currentScore}>
@@ -79,14 +82,16 @@ function splitScores(match: Match, snapshot: MatchSnapshot, isCompact = false) {
   return { currentScore, finishedScores: showsSetsWon ? [snapshot.setsWon] : finishedScores };
 }
 
-function FinishedScore({ score, side }: { score: SetScore; side: Side }) {
+type FinishedScoreProps = { score: SetScore; side: Side; isDense: boolean };
+
+function FinishedScore({ score, side, isDense }: FinishedScoreProps) {
   const isAhead = score[side] > score[getOpponent(side)];
   return (
     <Text
       variant="score"
       color={isAhead ? 'text' : 'textSecondary'}
       align="center"
-      style={styles.finishedScore}
+      style={isDense ? styles.denseScore : styles.finishedScore}
     >
       {score[side]}
     </Text>
@@ -97,6 +102,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 30 },
   name: { flex: 1 },
   finishedScore: { minWidth: 26 },
+  denseScore: { minWidth: 21, fontSize: 18 },
   currentScore: {
     minWidth: 38,
     paddingHorizontal: spacing.xs,

@@ -9,10 +9,12 @@ import { getMatchWinner } from '@/scoring/rules/sets';
 import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 const COUNTDOWN_INTERVAL_MS = 500;
+const IDLE_INTERVAL_MS = 60_000;
 
 /** The strip under the score. It shows the format between highlights, so its height is constant. */
 export function Callout({ match }: { match: Match }) {
-  const highlight = getHighlight(match, useNow(COUNTDOWN_INTERVAL_MS));
+  const now = useNow(match.snapshot.play?.timeout ? COUNTDOWN_INTERVAL_MS : IDLE_INTERVAL_MS);
+  const highlight = getHighlight(match, now);
   const { isCompact } = useLayout();
   if (!highlight) {
     return (

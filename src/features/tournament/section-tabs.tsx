@@ -6,7 +6,7 @@ const TABS = ['info', 'pools', 'bracket', 'matches'] as const;
 
 export type SectionTab = (typeof TABS)[number];
 
-export function getInitialTab(status: TournamentStatus): SectionTab {
+export function getDefaultTab(status: TournamentStatus): SectionTab {
   if (status === 'running') return 'pools';
   return status === 'finished' ? 'bracket' : 'info';
 }

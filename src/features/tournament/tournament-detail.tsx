@@ -16,7 +16,7 @@ import { buildMatchRows, NO_FILTER } from './matches/match-rows';
 import { NotScheduled } from './not-scheduled';
 import { OrganizerButtons } from './organizer-buttons';
 import { PoolsTab } from './pools-tab';
-import { getInitialTab, SectionTabs } from './section-tabs';
+import { getDefaultTab, SectionTabs, type SectionTab } from './section-tabs';
 import { getFooterActions, TournamentFooter } from './tournament-footer';
 import { TournamentHero } from './tournament-hero';
 
@@ -37,7 +37,9 @@ export function TournamentDetail({
   areScoresStale,
   onRefresh,
 }: TournamentDetailProps) {
-  const [tab, setTab] = useState(getInitialTab(tournament.status));
+  const [selectedTab, setTab] = useState<SectionTab>();
+  // Derived on each render, because the first status can come from an outdated cache.
+  const tab = selectedTab ?? getDefaultTab(tournament.status);
   const [filter, setFilter] = useState(NO_FILTER);
   const columnCount = useColumnCount();
   const schedule = scheduleQuery.data;

@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   summary: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   venue: {
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
     maxWidth: '100%',
     alignSelf: 'flex-start',
     flexDirection: 'row',

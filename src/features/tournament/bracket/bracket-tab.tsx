@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Match } from '@/api';
 import { Chip, EmptyState } from '@/components/ui';
 import { getRoundName } from '@/components/volleyball';
 import { translate } from '@/i18n';
-import { spacing } from '@/theme';
 
+import { HorizontalScroll } from '../horizontal-scroll';
 import { BracketDiagram } from './bracket-diagram';
 import { getOpeningRound, isBracketMatch } from './bracket-layout';
 
@@ -34,12 +33,7 @@ export function BracketTab({ matches, ownTeamIds }: BracketTabProps) {
   return (
     <>
       {roundCount >= MIN_ROUND_COUNT_FOR_PICKER && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.fullBleed}
-          contentContainerStyle={styles.content}
-        >
+        <HorizontalScroll>
           {rounds.map((round) => (
             <Chip
               key={round}
@@ -48,26 +42,16 @@ export function BracketTab({ matches, ownTeamIds }: BracketTabProps) {
               onPress={() => setFirstRound(round)}
             />
           ))}
-        </ScrollView>
+        </HorizontalScroll>
       )}
-      <ScrollView
-        key={firstRound}
-        horizontal
-        style={styles.fullBleed}
-        contentContainerStyle={styles.content}
-      >
+      <HorizontalScroll key={firstRound} showsHorizontalScrollIndicator>
         <BracketDiagram
           matches={bracketMatches}
           firstRound={firstRound}
           roundCount={roundCount}
           ownTeamIds={ownTeamIds}
         />
-      </ScrollView>
+      </HorizontalScroll>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fullBleed: { marginHorizontal: -spacing.screen },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
-});

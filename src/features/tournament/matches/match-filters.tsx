@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import type { Schedule, TeamLabel } from '@/api';
-import { CheckRow, Chip, EmptyState, ListCard, Row, Sheet } from '@/components/ui';
+import { CheckRow, Chip, EmptyState, ListCard, Sheet } from '@/components/ui';
 import { TeamCrest } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
+import { HorizontalScroll } from '../horizontal-scroll';
 import { NO_FILTER, type MatchFilter } from './match-rows';
 
 type MatchFiltersProps = {
@@ -36,7 +37,7 @@ export function MatchFilters({
 
   return (
     <>
-      <Row wrap>
+      <HorizontalScroll>
         {ownTeamIds.length > 0 && (
           <Chip
             label={translate('tournament.matches.myTeam')}
@@ -58,7 +59,7 @@ export function MatchFilters({
             onPress={() => setIsPickerOpen(true)}
           />
         )}
-      </Row>
+      </HorizontalScroll>
       {!hasResults && (
         <EmptyState
           icon="calendar-outline"
