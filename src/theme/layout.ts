@@ -13,7 +13,7 @@ export const sizes = {
 } as const;
 
 /** Animation durations in milliseconds. */
-export const durations = { fast: 120, normal: 220, slow: 320 } as const;
+export const durations = { normal: 220 } as const;
 
 const breakpoints = { compact: 360, tablet: 700, wide: 1000 } as const;
 
@@ -26,6 +26,5 @@ export function useLayout() {
     isCompact: width < breakpoints.compact,
     isTablet: width >= breakpoints.tablet,
     isWide: width >= breakpoints.wide,
-    isLandscape: width > height,
   };
 }

@@ -49,7 +49,6 @@ export const labelsStrings = {
   openSpots: { zero: 'Full', one: '1 spot left', other: '%{count} spots left' },
   playerCount: { one: '1 player', other: '%{count} players' },
   teamCount: { one: '1 team', other: '%{count} teams' },
-  matchCount: { one: '1 match', other: '%{count} matches' },
   courtCount: { one: '1 court', other: '%{count} courts' },
   setNumber: 'Set %{number}',
   setPoint: 'Set point',
