@@ -18,6 +18,7 @@ test('acceptance check 9: a dispute reaches the organizer, whose scores make the
   await captainPage.getByLabel('What went wrong?').fill(REASON);
   await captainPage.getByRole('button', { name: 'Send to organizer' }).click();
 
+  await organizerPage.getByRole('tab', { name: 'Disputes (1)' }).click();
   await expect(organizerPage.getByText(REASON)).toBeVisible();
   await organizerPage.getByRole('button', { name: /^Review.*Reef Sharks v Net Gains/ }).click();
   await organizerPage.getByRole('button', { name: 'Set the score' }).click();

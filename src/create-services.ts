@@ -41,6 +41,7 @@ export function createServices(adapters: DeviceAdapters) {
   function switchSession(session: Session | null) {
     socket.setToken(session?.token ?? null);
     queryCache?.discard().catch(console.warn);
+    queryClient.clear();
     queryCache = session && persistQueryCache(queryClient, adapters.storage, session.account.id);
     scoring.reconcileLogs();
   }

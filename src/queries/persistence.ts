@@ -71,7 +71,6 @@ export function persistQueryCache(
 
   async function discard() {
     stop();
-    queryClient.clear();
     await persister.removeClient();
   }
 
