@@ -13,7 +13,7 @@ function exportBundles() {
   const flags = ['--source-maps', ...(canCompile ? [] : ['--no-bytecode'])];
   const platformFlags = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', ...flags, ...platformFlags], {
-    env: { SIDEOUT_API_URL: 'https://sideout.example', ...process.env },
+    env: { SIDEOUT_API_URL: 'https://sideout.example', EXPO_OFFLINE: '1', ...process.env },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

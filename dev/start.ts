@@ -13,6 +13,9 @@ function getLanAddress(): string {
   return lanAddress?.address ?? 'localhost';
 }
 
+/** Expo would otherwise contact its hosted service before it starts. */
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
 const host = process.env.LAN_ADDRESS ?? getLanAddress();
 const apiUrl = `http://${host}:${apiPort}`;
 
@@ -36,12 +39,12 @@ const { result } = concurrently(
       name: 'preview',
       command: `expo start --port ${previewPort}`,
       cwd: 'dev/preview',
-      env: { EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` },
+      env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: `http://localhost:${apiPort}` },
     },
     {
       name: 'phone',
       command: `expo start --port ${bundlerPort}`,
-      env: { SIDEOUT_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+      env: { ...EXPO_ENV, SIDEOUT_API_URL: apiUrl, REACT_NATIVE_PACKAGER_HOSTNAME: host },
       // Expo prints its QR code only when it is attached to the terminal.
       raw: true,
     },
