@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SetScore, Side } from '@/api';
@@ -30,7 +31,7 @@ export function ConsoleHeader(props: ConsoleHeaderProps) {
     <View>
       <Row style={styles.header}>
         <IconButton icon="close" label={translate('console.leave')} onPress={props.onLeave} />
-        <SetTitle {...props} />
+        <SetTitle scoreList={formatPreviousSets(props)} layout={props.layout} />
         {!hasCenterPanel && indicator}
         <IconButton
           icon="swap-horizontal"
@@ -43,11 +44,24 @@ export function ConsoleHeader(props: ConsoleHeaderProps) {
   );
 }
 
-/** Shows as many earlier sets as fit, each with the left team first. */
-function SetTitle({ previousSets, leftSide, layout }: ConsoleHeaderProps) {
-  const scores = previousSets.map(({ home, away }) =>
-    formatScore(leftSide === 'home' ? { home, away } : { home: away, away: home }),
-  );
+/** "25–23 18–25", each set with the left team first. */
+function formatPreviousSets({ previousSets, leftSide }: ConsoleHeaderProps): string {
+  return previousSets
+    .map((score) =>
+      formatScore(leftSide === 'home' ? score : { home: score.away, away: score.home }),
+    )
+    .join(' ');
+}
+
+/** Shows the set number and as many earlier sets as fit. */
+const SetTitle = memo(function SetTitle({
+  scoreList,
+  layout,
+}: {
+  scoreList: string;
+  layout: ConsoleLayout;
+}) {
+  const scores = scoreList.split(' ').filter(Boolean);
   const isInline = layout.panelWidth >= FIXED_WIDTH + scores.length * SCORE_WIDTH;
   const isStacked = !isInline && scores.length > 0;
 
@@ -65,7 +79,7 @@ function SetTitle({ previousSets, leftSide, layout }: ConsoleHeaderProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { height: sizes.touchTarget },

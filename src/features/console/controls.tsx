@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Match, Side } from '@/api';
@@ -23,39 +24,59 @@ interface ControlsProps {
 }
 
 /** Undo and each team's Timeout. End set takes the right-hand Timeout's place once the set is won. */
-export function Controls(props: ControlsProps) {
-  const { state, leftSide, layout } = props;
-  const { gap, controlHeight: height } = layout;
-  const undo = <UndoButton {...props} />;
+export function Controls({
+  match,
+  state,
+  leftSide,
+  isMatchWon,
+  layout,
+  recordEvent,
+}: ControlsProps) {
+  const { gap, controlHeight: height, typeScale } = layout;
+  const buttonProps = { typeScale, recordEvent };
+  const isSetOver = state.phase !== 'in_play';
+  const undoTarget = state.origin && describeEvent(match, state.origin.event);
+  const undo = <UndoButton {...buttonProps} target={undoTarget} />;
+  const [leftTimeout, rightTimeout] = [leftSide, getOpponent(leftSide)].map((side) => (
+    <TimeoutButton
+      key={side}
+      {...buttonProps}
+      side={side}
+      team={getSideName(match, side)}
+      count={state.remainingTimeouts[side]}
+      isSetOver={isSetOver}
+    />
+  ));
 
   return (
     <>
       {layout.hasCenterPanel && <View style={[styles.row, { height }]}>{undo}</View>}
       <View style={[styles.row, { height, gap }]}>
-        <TimeoutButton {...props} side={leftSide} />
+        {leftTimeout}
         {!layout.hasCenterPanel && undo}
-        {state.phase === 'set_won' ? (
-          <EndSetButton {...props} />
-        ) : (
-          <TimeoutButton {...props} side={getOpponent(leftSide)} />
-        )}
+        {isSetOver ? <EndSetButton {...buttonProps} isMatchWon={isMatchWon} /> : rightTimeout}
       </View>
     </>
   );
 }
 
-function TimeoutButton({
-  match,
-  state,
-  side,
-  layout,
-  recordEvent,
-}: ControlsProps & { side: Side }) {
-  const count = state.remainingTimeouts[side];
-  const isSetOver = state.phase !== 'in_play';
+interface ButtonProps {
+  typeScale: number;
+  recordEvent: RecordEvent;
+}
+
+interface TimeoutButtonProps extends ButtonProps {
+  side: Side;
+  team: string;
+  count: number;
+  isSetOver: boolean;
+}
+
+const TimeoutButton = memo(function TimeoutButton(props: TimeoutButtonProps) {
+  const { side, team, count, isSetOver, typeScale, recordEvent } = props;
   const isDisabled = isSetOver || count === 0;
   const color = isDisabled ? 'textSecondary' : side;
-  const label = translate('console.timeout.label', { team: getSideName(match, side) });
+  const label = translate('console.timeout.label', { team });
   const detail = isSetOver
     ? translate('console.timeout.setOver')
     : translate('console.timeout.remaining', { count });
@@ -67,41 +88,38 @@ function TimeoutButton({
       onPress={() => recordEvent(`timeout_${side}`)}
       style={[styles.control, !isDisabled && { borderColor: colors[side] }]}
     >
-      <ConsoleText
-        variant="button"
-        size={20 * layout.typeScale}
-        color={isDisabled ? color : 'white'}
-      >
+      <ConsoleText variant="button" size={20 * typeScale} color={isDisabled ? color : 'white'}>
         {translate('console.timeout.title')}
       </ConsoleText>
-      <ConsoleText variant="control" size={14 * layout.typeScale} color={color}>
+      <ConsoleText variant="control" size={14 * typeScale} color={color}>
         {detail}
       </ConsoleText>
     </Touchable>
   );
-}
+});
 
-function UndoButton({ match, state, layout, recordEvent }: ControlsProps) {
-  const event = state.origin?.event;
-  const target = event ? describeEvent(match, event) : translate('console.undo.nothing');
-  const color = event ? 'onAccent' : 'textSecondary';
+const UndoButton = memo(function UndoButton(props: ButtonProps & { target: string | null }) {
+  const { typeScale, recordEvent } = props;
+  const isEnabled = props.target !== null;
+  const target = props.target ?? translate('console.undo.nothing');
+  const color = isEnabled ? 'onAccent' : 'textSecondary';
 
   return (
     <Touchable
       aria-label={translate('console.undo.label', { target })}
-      disabled={!event}
+      disabled={!isEnabled}
       onPress={() => recordEvent('undo')}
-      style={[styles.control, styles.undo, event && styles.enabledUndo]}
+      style={[styles.control, styles.undo, isEnabled && styles.enabledUndo]}
     >
       <Row>
-        <Icon name="arrow-undo" size={26 * layout.typeScale} color={color} />
-        <ConsoleText variant="button" size={28 * layout.typeScale} color={color}>
+        <Icon name="arrow-undo" size={26 * typeScale} color={color} />
+        <ConsoleText variant="button" size={28 * typeScale} color={color}>
           {translate('console.undo.title')}
         </ConsoleText>
       </Row>
       <ConsoleText
         variant="control"
-        size={13 * layout.typeScale}
+        size={13 * typeScale}
         color={color}
         numberOfLines={1}
         style={styles.undoTarget}
@@ -110,9 +128,13 @@ function UndoButton({ match, state, layout, recordEvent }: ControlsProps) {
       </ConsoleText>
     </Touchable>
   );
-}
+});
 
-function EndSetButton({ isMatchWon, layout, recordEvent }: ControlsProps) {
+function EndSetButton({
+  isMatchWon,
+  typeScale,
+  recordEvent,
+}: ButtonProps & { isMatchWon: boolean }) {
   const label = translate(isMatchWon ? 'console.sendResult' : 'console.endSet');
 
   return (
@@ -123,9 +145,9 @@ function EndSetButton({ isMatchWon, layout, recordEvent }: ControlsProps) {
     >
       <ConsoleText
         variant="button"
-        size={25 * layout.typeScale}
+        size={25 * typeScale}
         color="onAccent"
-        style={{ width: 76 * layout.typeScale }}
+        style={{ width: 76 * typeScale }}
       >
         {label}
       </ConsoleText>

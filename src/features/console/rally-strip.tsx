@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '@/api';
@@ -14,11 +15,15 @@ export function RallyStrip({ winners, width }: { winners: Side[]; width: number 
   return (
     <View aria-hidden style={styles.strip}>
       {winners.slice(firstIndex).map((side, index) => (
-        <View key={firstIndex + index} style={styles[side]} />
+        <RallyMark key={firstIndex + index} side={side} />
       ))}
     </View>
   );
 }
+
+const RallyMark = memo(function RallyMark({ side }: { side: Side }) {
+  return <View style={styles[side]} />;
+});
 
 const mark = { width: MARK_WIDTH, height: 20, borderRadius: 3 };
 

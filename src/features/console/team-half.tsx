@@ -91,7 +91,15 @@ export const TeamHalf = memo(function TeamHalf(props: TeamHalfProps) {
 });
 
 /** Uses one line while the name stays large, then two, then three at the minimum size. */
-function TeamName({ name, width, layout }: { name: string; width: number; layout: ConsoleLayout }) {
+const TeamName = memo(function TeamName({
+  name,
+  width,
+  layout,
+}: {
+  name: string;
+  width: number;
+  layout: ConsoleLayout;
+}) {
   const height = clamp(layout.halfHeight * 0.14, 56, 110);
   const maximumSize = 27 * layout.typeScale;
   const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
@@ -110,7 +118,7 @@ function TeamName({ name, width, layout }: { name: string; width: number; layout
       </ConsoleText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   half: { flex: 1, padding: BORDER_WIDTH, borderRadius: radii.sheet, overflow: 'hidden' },

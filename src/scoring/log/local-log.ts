@@ -21,7 +21,7 @@ export interface LocalLog {
   acknowledgedCount: number;
   /** True from a rejection until the next download: `events` is empty, the server's log is not. */
   isAwaitingDownload: boolean;
-  /** The latest rejection, until the scorer has seen it. */
+  /** Set from a rejection until the scorer has seen it. */
   rejection: { code: RejectionCode; logId: string } | null;
   areHalvesSwapped: boolean;
   answeredSideSwitch: SideSwitch | null;

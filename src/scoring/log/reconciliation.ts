@@ -43,7 +43,8 @@ export function rejectLog(local: LocalLog, code: RejectionCode): LogChange {
       events: [],
       acknowledgedCount: 0,
       isAwaitingDownload: true,
-      rejection: { code, logId },
+      // An unseen rejection blocks taps, so it is the one that holds this device's own events.
+      rejection: local.rejection ?? { code, logId },
     },
     rejectedLog: { id: logId, matchId: local.match.id, events: local.events },
   };

@@ -51,6 +51,19 @@ describe('a second phone that opens a match at 17–15', () => {
     expect(Object.values(server.record.rejectedLogs).flat()).toHaveLength(34);
     expect(firstPhone.getPendingCount()).toBe(0);
   });
+
+  test('leaves the first phone reporting its own events after a later reset', async () => {
+    const { server, firstPhone } = await handOverAndScore();
+    firstPhone.tap('HH');
+    const ownLastEventId = firstPhone.getLog().events.at(-1)?.id;
+    await advanceUntilIdle();
+
+    server.reset();
+    firstPhone.scoring.reconcileLogs();
+    await advanceUntilIdle();
+
+    expect(firstPhone.getLog().rejection?.logId).toBe(ownLastEventId);
+  });
 });
 
 test('events from before a reset are not resent into the new epoch', async () => {
