@@ -10,7 +10,7 @@ import { applyFieldErrors, validateName } from '@/queries/form-errors';
 type TeamFormOptions = {
   defaultValues: TeamInput;
   mutation: UseMutationResult<Team, Error, TeamInput>;
-  onSaved: (team: Team) => void;
+  onSaved?: (team: Team) => void;
 };
 
 export function useTeamForm({ defaultValues, mutation, onSaved }: TeamFormOptions) {

@@ -1,8 +1,16 @@
 import { useRouter } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { getErrorMessage, type Enrolment, type Team, type Tournament } from '@/api';
-import { Button, FieldMessage, Notice, Screen, showToast, Skeleton } from '@/components/ui';
+import {
+  Button,
+  FieldMessage,
+  Notice,
+  Screen,
+  showToast,
+  Skeleton,
+  UnsavedChangesGuard,
+} from '@/components/ui';
 import { translate } from '@/i18n';
 import { useEligibilityQuery, useSaveEnrolmentMutation } from '@/queries/enrolments';
 import { radii } from '@/theme';
@@ -38,6 +46,12 @@ export function EnrolmentForm({
   const mutation = useSaveEnrolmentMutation(tournament.id, enrolment?.id);
   const eligibility = eligibilityQuery.data;
   const tournamentHref = `/tournaments/${tournament.id}` as const;
+  const [isFinished, setIsFinished] = useState(false);
+
+  // Navigating after the render lets the guard below switch off first.
+  useEffect(() => {
+    if (isFinished) router.dismissTo(tournamentHref);
+  }, [isFinished, router, tournamentHref]);
 
   function getDisabledReason(): string | undefined {
     if (!enrolment && tournament.openSpots === 0) return translate('errors.codes.tournament_full');
@@ -54,7 +68,7 @@ export function EnrolmentForm({
         showToast(
           translate(`enrolment.saved.${enrolment ? 'players' : outcome}`, { name: team.name }),
         );
-        router.dismissTo(tournamentHref);
+        setIsFinished(true);
       },
     });
   }
@@ -85,7 +99,16 @@ export function EnrolmentForm({
       <EnrolmentNotice tournament={tournament} enrolment={enrolment} />
       <PlayerList team={team} settings={settings} selection={selection} eligibility={eligibility} />
       <CheckResult query={eligibilityQuery} tournament={tournament} />
-      {enrolment && <WithdrawButton tournament={tournament} enrolment={enrolment} />}
+      {enrolment && (
+        <WithdrawButton
+          tournament={tournament}
+          enrolment={enrolment}
+          onDone={() => setIsFinished(true)}
+        />
+      )}
+      <UnsavedChangesGuard
+        hasChanges={enrolment !== undefined && selection.isChanged && !isFinished}
+      />
     </Screen>
   );
 }

@@ -81,7 +81,7 @@ type OpenEnrolmentProps = {
 
 function OpenEnrolment({ tournament, enrolment, teams, error, onRefresh }: OpenEnrolmentProps) {
   const { discipline } = tournament.settings;
-  const [chosenTeamId, setChosenTeamId] = useState<string>();
+  const [chosenTeamId, setChosenTeamId] = useState(enrolment?.team.id);
   const [isCreatingTeam, setIsCreatingTeam] = useState(false);
   const openCreateTeam = () => setIsCreatingTeam(true);
   const team =

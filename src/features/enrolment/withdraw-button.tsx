@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import type { Enrolment, Tournament } from '@/api';
@@ -7,14 +6,9 @@ import { translate } from '@/i18n';
 
 import { WithdrawDialog } from './withdraw-dialog';
 
-export function WithdrawButton({
-  tournament,
-  enrolment,
-}: {
-  tournament: Tournament;
-  enrolment: Enrolment;
-}) {
-  const router = useRouter();
+type WithdrawButtonProps = { tournament: Tournament; enrolment: Enrolment; onDone: () => void };
+
+export function WithdrawButton({ tournament, enrolment, onDone }: WithdrawButtonProps) {
   const [isConfirming, setIsConfirming] = useState(false);
   if (tournament.status === 'running')
     return <FieldMessage hint={translate('enrolment.withdraw.runningNote')} />;
@@ -30,7 +24,7 @@ export function WithdrawButton({
         <WithdrawDialog
           enrolment={enrolment}
           action="withdraw"
-          onDone={() => router.dismissTo(`/tournaments/${tournament.id}`)}
+          onDone={onDone}
           onCancel={() => setIsConfirming(false)}
         />
       )}

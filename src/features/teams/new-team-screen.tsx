@@ -1,18 +1,18 @@
-import { useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 
 import { TeamFields, useTeamForm } from '@/components/roster';
-import { Button, Column, Notice, Screen } from '@/components/ui';
+import { Button, Column, Notice, Screen, UnsavedChangesGuard } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useCreateTeamMutation } from '@/queries/teams';
 
 export function NewTeamScreen() {
-  const router = useRouter();
   const mutation = useCreateTeamMutation();
   const teamForm = useTeamForm({
     defaultValues: { name: '', discipline: 'indoor6' },
     mutation,
-    onSaved: (team) => router.replace(`/teams/${team.id}`),
   });
+  const { isDirty } = teamForm.form.formState;
+  if (mutation.isSuccess) return <Redirect href={`/teams/${mutation.data.id}`} />;
 
   return (
     <Screen
@@ -30,6 +30,7 @@ export function NewTeamScreen() {
         <TeamFields {...teamForm} />
         <Notice message={translate('teams.form.captainNote')} />
       </Column>
+      <UnsavedChangesGuard hasChanges={isDirty} />
     </Screen>
   );
 }
