@@ -1,12 +1,11 @@
 import { Controller, useForm } from 'react-hook-form';
 
-import { getErrorMessage, type Gender, type GuestInput, type Team, type TeamMember } from '@/api';
+import { getErrorMessage, type GuestInput, type Team, type TeamMember } from '@/api';
 import { Button, DateField, FieldMessage, Select, Sheet, TextField } from '@/components/ui';
+import { GENDERS } from '@/components/volleyball';
 import { getToday, translate } from '@/i18n';
 import { applyFieldErrors, validateName } from '@/queries/form-errors';
 import { useSaveGuestMutation } from '@/queries/teams';
-
-const GENDERS: Gender[] = ['female', 'male', 'other'];
 
 type GuestSheetProps = {
   teamId: string;

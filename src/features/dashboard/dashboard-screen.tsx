@@ -11,6 +11,7 @@ import {
   Skeleton,
   useGoBack,
 } from '@/components/ui';
+import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useTournamentRoom } from '@/queries/rooms';
 import { useScheduleQuery } from '@/queries/schedule';
@@ -51,7 +52,7 @@ export function DashboardScreen() {
   if (tournament && (!tournament.isOrganizer || tournament.status === 'cancelled')) {
     return renderFrame(<UnavailableState tournament={tournament} />);
   }
-  if (tournament?.status === 'draft' || tournament?.status === 'open') {
+  if (tournament && isBeforeSchedule(tournament)) {
     return <SetupView tournament={tournament} refreshError={error} onRefresh={refetch} />;
   }
   // An empty schedule predates generation, and its refetch is on the way.

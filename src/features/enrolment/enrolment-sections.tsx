@@ -3,12 +3,11 @@ import { View } from 'react-native';
 
 import type { Enrolment, Tournament } from '@/api';
 import { Icon, ListCard, ListRow, Notice, SectionLabel } from '@/components/ui';
-import { TeamCrest } from '@/components/volleyball';
+import { isBeforeSchedule, TeamCrest } from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
 
 import { ApprovalButtons } from './approval-buttons';
 import { EnrolmentSheet } from './enrolment-sheet';
-import { isBeforeSchedule } from './tournament-stage';
 
 type EnrolmentSectionsProps = { tournament: Tournament; enrolments: Enrolment[] };
 

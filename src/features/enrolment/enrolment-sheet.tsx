@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import type { Enrolment, Tournament } from '@/api';
 import { Avatar, Button, ListCard, ListRow, Notice, Sheet, Tag } from '@/components/ui';
+import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
 import { describeFailures, getFailureReasons } from './eligibility-labels';
 import { TeamChecks } from './team-checks';
-import { isBeforeSchedule } from './tournament-stage';
 import { WithdrawDialog } from './withdraw-dialog';
 
 type EnrolmentSheetProps = { tournament: Tournament; enrolment: Enrolment; onClose: () => void };

@@ -10,7 +10,7 @@ import {
   QueryPlaceholder,
   Screen,
 } from '@/components/ui';
-import { CourtIllustration } from '@/components/volleyball';
+import { CourtIllustration, isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useEnrolmentsQuery } from '@/queries/enrolments';
 import { useTournamentRoom } from '@/queries/rooms';
@@ -18,7 +18,6 @@ import { useTournamentQuery } from '@/queries/tournaments';
 
 import { AddTeamsSheet } from './add-teams-sheet';
 import { EnrolmentSections } from './enrolment-sections';
-import { isBeforeSchedule } from './tournament-stage';
 
 /** The organizer's list of a tournament's teams. */
 export function TeamListScreen() {

@@ -1,12 +1,11 @@
 import { Controller, type Control } from 'react-hook-form';
 
 import { CheckRow, Column, DateField, Field, ListCard, Notice, TextField } from '@/components/ui';
+import { GENDERS } from '@/components/volleyball';
 import { getToday, translate } from '@/i18n';
 import { validateName } from '@/queries/form-errors';
 
 import type { ProfileFormValues } from './use-profile-form';
-
-const GENDERS = ['female', 'male', 'other'] as const;
 
 export function ProfileFields({ control }: { control: Control<ProfileFormValues> }) {
   return (

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 
 import { getErrorMessage, type Enrolment, type Tournament } from '@/api';
 import { Button, Row, showToast, type ButtonProps } from '@/components/ui';
+import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useOpenEnrolmentMutation } from '@/queries/tournaments';
 
@@ -18,8 +19,7 @@ export function getFooterActions(
     if (status === 'draft') return ['openEnrolment'];
     return status === 'open' && openSpots > 0 ? ['dashboard', 'shareInvite'] : ['dashboard'];
   }
-  const isBeforeSchedule = status === 'draft' || status === 'open';
-  return isBeforeSchedule && !hasCaptainedEnrolment(ownEnrolments) ? ['enrol'] : [];
+  return isBeforeSchedule(tournament) && !hasCaptainedEnrolment(ownEnrolments) ? ['enrol'] : [];
 }
 
 function hasCaptainedEnrolment(enrolments: Enrolment[]): boolean {

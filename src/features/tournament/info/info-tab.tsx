@@ -1,5 +1,6 @@
 import type { Enrolment, Tournament } from '@/api';
 import { Column, QueryContent, type QueryState } from '@/components/ui';
+import { isBeforeSchedule } from '@/components/volleyball';
 
 import { useColumnCount } from '../content-layout';
 import { GridRow } from '../grid-row';
@@ -24,14 +25,15 @@ export function InfoTab({
   onSelectTeam,
 }: InfoTabProps) {
   const columnCount = useColumnCount();
-  const isBeforeSchedule = tournament.status === 'draft' || tournament.status === 'open';
 
   const nextSteps = (
     <>
-      {isBeforeSchedule && tournament.isOrganizer && (
+      {isBeforeSchedule(tournament) && tournament.isOrganizer && (
         <SetupSteps tournament={tournament} enrolments={enrolmentsQuery.data ?? []} />
       )}
-      {isBeforeSchedule && !tournament.isOrganizer && <OpenSpots tournament={tournament} />}
+      {isBeforeSchedule(tournament) && !tournament.isOrganizer && (
+        <OpenSpots tournament={tournament} />
+      )}
       <OwnTeam tournament={tournament} ownEnrolments={ownEnrolments} />
     </>
   );
