@@ -118,7 +118,7 @@ test('the QR code is shared as a PNG image', async ({ page, user }) => {
   await page.goto(`/tournaments/${tournamentId}/share`);
 
   const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share the QR code as an image' }).click();
+  await page.getByRole('button', { name: 'Share the QR as an image' }).click();
 
   const image = await readFile(await (await download).path());
   expect(image.subarray(1, 4).toString()).toBe('PNG');

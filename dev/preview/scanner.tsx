@@ -9,7 +9,7 @@ function ScannerView({ onScan, style }: ScannerViewProps) {
     <View style={[styles.viewfinder, style]}>
       <TextInput
         accessibilityLabel="QR code text"
-        placeholder="Preview: paste a QR code's text"
+        placeholder="Paste a link"
         placeholderTextColor={colors.textSecondary}
         onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
         style={styles.input}

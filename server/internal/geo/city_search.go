@@ -27,7 +27,7 @@ type cityMatch struct {
 	score  float64
 }
 
-// SearchCities returns up to limit cities that match query, best first, ignoring case, diacritics and punctuation.
+// SearchCities returns up to limit (at least 1) cities that match query, best first, ignoring case and diacritics.
 // The query is a name or its prefix, optionally followed by a country or a US state, as in "rimini, italy".
 func SearchCities(query string, limit int) []City {
 	matches := findBestMatches(query, limit)
@@ -77,7 +77,8 @@ func scanCities(foldedName string, isAreaMatch []bool, limit int) []cityMatch {
 	var matches []cityMatch
 	nextOccurrence := -1
 	for _, record := range table.records {
-		if !isAreaMatch[record.areaIndex] {
+		isTooSmall := len(matches) == limit && exactNameWeight*float64(record.population) < matches[limit-1].score
+		if isTooSmall || !isAreaMatch[record.areaIndex] {
 			continue
 		}
 		if nextOccurrence < int(record.keysStart) {

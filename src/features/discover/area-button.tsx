@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatDistance } from '@/components/location';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { joinDetails, translate } from '@/i18n';
 import type { SearchArea } from '@/queries/search-area';
@@ -8,12 +9,17 @@ import { sizes, spacing } from '@/theme';
 
 import { AreaSheet } from './area-sheet';
 
+/** What fits beside the view toggle on a phone. */
+const MAX_LABEL_LENGTH = 23;
+
 export function AreaButton({ area }: { area: SearchArea }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const name = area.cityName ?? translate('discover.area.nearYou');
   const label = joinDetails(
-    area.cityName ?? translate('discover.area.nearYou'),
+    name,
     translate('discover.area.withinRadius', { radiusKm: area.radiusKm }),
   );
+  const shortLabel = joinDetails(name, formatDistance(area.radiusKm));
 
   return (
     <>
@@ -23,8 +29,14 @@ export function AreaButton({ area }: { area: SearchArea }) {
         style={styles.button}
       >
         <Icon name={area.source === 'device' ? 'navigate' : 'location'} size={14} color="accent" />
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.label}>
-          {label}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.label}
+        >
+          {label.length > MAX_LABEL_LENGTH ? shortLabel : label}
         </Text>
         <Icon name="chevron-down" size={14} color="textSecondary" />
       </Touchable>

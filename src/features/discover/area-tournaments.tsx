@@ -6,6 +6,7 @@ import { useDevice } from '@/device';
 import { translate } from '@/i18n';
 import type { SearchArea } from '@/queries/search-area';
 import { useDiscoverQuery } from '@/queries/tournaments';
+import { useRefetchOnReturn } from '@/queries/use-refetch-on-return';
 
 import { AreaButton } from './area-button';
 import { FilterBar } from './filter-bar';
@@ -23,6 +24,7 @@ export function AreaTournaments({ area }: { area: SearchArea }) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const search = buildSearch(area, filters);
   const query = useDiscoverQuery(search);
+  useRefetchOnReturn(query.refetch);
   const hasResults = query.data !== undefined && query.data.length > 0;
   // A new search resets the scroll position and the selected marker.
   const searchKey = JSON.stringify(search);

@@ -143,10 +143,13 @@ describe('the results', () => {
     expect(screen.getByText(TOURNAMENT_NAME)).toBeOnTheScreen();
   });
 
-  test('show a running tournament as live instead of its open spots', async () => {
-    await renderDiscover(createApi([buildTournamentSummary({ status: 'running' })]));
+  test.each([
+    ['2020-06-15', 'Live'],
+    ['2099-06-15', 'Enrolment closed'],
+  ])('label a scheduled tournament that starts on %s as %s', async (startDate, expected) => {
+    await renderDiscover(createApi([buildTournamentSummary({ status: 'running', startDate })]));
 
-    expect(await screen.findByText('Live')).toBeOnTheScreen();
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
     expect(screen.queryByText(/spots left/)).toBeNull();
   });
 });

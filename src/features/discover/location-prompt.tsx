@@ -6,22 +6,24 @@ import { Button, Column, Sheet, Text } from '@/components/ui';
 import { CourtIllustration } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useSearchAreaActions } from '@/queries/search-area';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 /** Explains why the app wants the location before the system asks, and offers a typed city. */
 export function LocationPrompt() {
   const { selectCity, selectPosition } = useSearchAreaActions();
   const [hasLocationFailed, setHasLocationFailed] = useState(false);
   const [isTypingCity, setIsTypingCity] = useState(false);
+  // On a small phone, the explanation of a failure takes the introduction's space.
+  const hasIntroduction = !useLayout().isCompact || !hasLocationFailed;
 
   return (
     <Column gap="screen" align="center" justify="center" style={styles.container}>
-      {!hasLocationFailed && <CourtIllustration />}
+      {hasIntroduction && <CourtIllustration />}
       <Column gap="sm" style={styles.content}>
         <Text role="heading" variant="heading" align="center">
           {translate('discover.prompt.title')}
         </Text>
-        {!hasLocationFailed && (
+        {hasIntroduction && (
           <Text color="textSecondary" align="center">
             {translate('discover.prompt.message')}
           </Text>

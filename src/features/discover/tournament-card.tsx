@@ -5,8 +5,10 @@ import type { TournamentSummary } from '@/api';
 import { formatDistance } from '@/components/location';
 import { Card, Column, DetailLine, Row, Skeleton, Tag, Text } from '@/components/ui';
 import { CourtArtwork, getOpenSpotsColor, TournamentStatusTag } from '@/components/volleyball';
-import { formatDateRange, joinDetails, translate } from '@/i18n';
+import { formatDateRange, getToday, translate } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
+
+import { useColumnCount } from './use-column-count';
 
 const ARTWORK_HEIGHT = 92;
 const COMPACT_ARTWORK_HEIGHT = 52;
@@ -18,8 +20,7 @@ type TournamentCardProps = {
 };
 
 export function TournamentCard({ tournament, isCompact, style }: TournamentCardProps) {
-  const { id, name, status, openSpots, ageCategory, minWomenOnCourt, distanceKm } = tournament;
-  const distance = distanceKm !== undefined && formatDistance(distanceKm);
+  const { id, name, ageCategory, minWomenOnCourt, distanceKm } = tournament;
 
   return (
     <Card isFlush onPress={() => router.push(`/tournaments/${id}`)} style={style}>
@@ -37,45 +38,67 @@ export function TournamentCard({ tournament, isCompact, style }: TournamentCardP
           <Text variant="heading" preserveCase numberOfLines={isCompact ? 1 : 2}>
             {name}
           </Text>
-          <DetailLine
-            icon="location-outline"
-            text={joinDetails(tournament.venueName, distance)}
-            numberOfLines={isCompact ? 1 : 2}
-          />
+          <Row gap="xs">
+            <DetailLine icon="location-outline" text={tournament.venueName} numberOfLines={1} />
+            {distanceKm !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                · {formatDistance(distanceKm)}
+              </Text>
+            )}
+          </Row>
         </Column>
         <Row align="flex-end">
           <Row fill wrap>
             <Tag label={translate(`labels.discipline.${tournament.discipline}`)} />
-            {(ageCategory !== 'open' || minWomenOnCourt === 0) && (
+            {!isCompact && (ageCategory !== 'open' || minWomenOnCourt === 0) && (
               <Tag label={translate(`labels.ageCategory.${ageCategory}`)} />
             )}
-            {minWomenOnCourt > 0 && (
+            {!isCompact && minWomenOnCourt > 0 && (
               <Tag label={translate('labels.womenQuota', { count: minWomenOnCourt })} />
             )}
           </Row>
-          {status === 'open' ? (
-            <Text variant="captionStrong" color={getOpenSpotsColor(openSpots)} style={styles.spots}>
-              {translate('labels.openSpots', { count: openSpots })}
-            </Text>
-          ) : (
-            <TournamentStatusTag status={status} />
-          )}
+          <Availability tournament={tournament} />
         </Row>
       </Column>
     </Card>
   );
 }
 
+function Availability({ tournament }: { tournament: TournamentSummary }) {
+  const { status, startDate, openSpots } = tournament;
+  // A tournament is running from the moment it is scheduled, which can be days before play.
+  if (status === 'running' && startDate <= getToday())
+    return <TournamentStatusTag status={status} />;
+
+  const isOpen = status === 'open';
+  return (
+    <Text
+      variant="captionStrong"
+      color={isOpen ? getOpenSpotsColor(openSpots) : 'textSecondary'}
+      style={styles.spots}
+    >
+      {isOpen
+        ? translate('labels.openSpots', { count: openSpots })
+        : translate('discover.enrolmentClosed')}
+    </Text>
+  );
+}
+
 export function TournamentCardsSkeleton() {
-  return Array.from({ length: 3 }, (_, index) => (
-    <Card key={index} isFlush>
-      <Skeleton height={ARTWORK_HEIGHT} radius={0} />
-      <Column style={styles.content}>
-        <Skeleton width="65%" height={22} />
-        <Skeleton width="45%" height={14} />
-        <Skeleton width="35%" height={24} />
-      </Column>
-    </Card>
+  const columnCount = useColumnCount();
+  return Array.from({ length: 3 }, (_, rowIndex) => (
+    <Row key={rowIndex} gap="lg">
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <Card key={columnIndex} isFlush style={styles.skeleton}>
+          <Skeleton height={ARTWORK_HEIGHT} radius={0} />
+          <Column style={styles.content}>
+            <Skeleton width="65%" height={22} />
+            <Skeleton width="45%" height={14} />
+            <Skeleton width="35%" height={24} />
+          </Column>
+        </Card>
+      ))}
+    </Row>
   ));
 }
 
@@ -94,5 +117,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: 14,
   },
+  skeleton: { flex: 1 },
   spots: { paddingVertical: 3 },
 });

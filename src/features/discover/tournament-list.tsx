@@ -4,18 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Button, FLOATING_BUTTON_INSET, useRefreshControl } from '@/components/ui';
 import { translate } from '@/i18n';
 import type { DiscoverQuery } from '@/queries/tournaments';
-import { spacing, useLayout } from '@/theme';
+import { spacing } from '@/theme';
 
 import { InviteShortcut } from './invite-shortcut';
 import { TournamentCard } from './tournament-card';
-
-const MIN_COLUMN_WIDTH = 350;
-const MAX_COLUMN_COUNT = 3;
+import { useColumnCount } from './use-column-count';
 
 export function TournamentList({ query }: { query: DiscoverQuery }) {
-  const { width } = useLayout();
   const refreshControl = useRefreshControl(query.refetch);
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, Math.floor(width / MIN_COLUMN_WIDTH)));
+  const columnCount = useColumnCount();
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();

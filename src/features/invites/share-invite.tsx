@@ -4,8 +4,8 @@ import type Svg from 'react-native-svg';
 import { hasErrorCode } from '@/api';
 import {
   Button,
+  Column,
   ConnectionBanner,
-  IconButton,
   QueryPlaceholder,
   Screen,
   showToast,
@@ -74,13 +74,6 @@ export function ShareInvite<Data>({
     <Screen
       {...screenProps}
       onRefresh={refetch}
-      headerRight={
-        <IconButton
-          icon="image-outline"
-          label={translate('invites.share.shareImage')}
-          onPress={handleShareImage}
-        />
-      }
       footer={
         <Button
           label={translate('invites.share.action')}
@@ -92,7 +85,15 @@ export function ShareInvite<Data>({
       <ConnectionBanner error={inviteQuery.error} />
       <InviteCard subject={subject} invite={invite} qrCodeRef={qrCodeRef} />
       <InviteLink url={url} onCopy={handleCopy} />
-      <RegenerateButton target={target} name={subject.name} />
+      <Column gap="none">
+        <Button
+          label={translate('invites.share.shareImage')}
+          icon="image-outline"
+          variant="text"
+          onPress={handleShareImage}
+        />
+        <RegenerateButton target={target} name={subject.name} />
+      </Column>
     </Screen>
   );
 }

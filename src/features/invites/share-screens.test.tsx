@@ -1,5 +1,5 @@
 import { buildErrorResponse, buildTournament, createFakeApi, renderScreen } from '@dev/testing';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { ShareTeamScreen, ShareTournamentScreen } from './share-screens';
 
@@ -22,8 +22,8 @@ async function renderShareTournament() {
 
 async function confirmRegeneration() {
   await pressButton('Make a new link');
-  const [, confirmButton] = screen.getAllByRole('button', { name: 'Make a new link' });
-  await userEvent.press(confirmButton ?? screen.getByRole('button', { name: 'Make a new link' }));
+  const dialog = within(screen.getByLabelText('Make a new link for Riviera Summer Open?'));
+  await userEvent.press(dialog.getByRole('button', { name: 'Make a new link' }));
 }
 
 test('shares the link with the name, date and venue', async () => {

@@ -12,7 +12,7 @@ export const discoverStrings = {
   },
   prompt: {
     title: 'Find a game near you',
-    message: 'Sideout uses your rough location to list nearby tournaments. Nobody else sees it.',
+    message: 'Sideout uses your rough location to list tournaments. No player sees it.',
     typeCity: 'Type a city',
   },
   filters: {
@@ -39,6 +39,7 @@ export const discoverStrings = {
     widen: 'Search within %{radiusKm} km',
     clearFilters: 'Clear the filters',
   },
+  enrolmentClosed: 'Enrolment closed',
   loadMore: 'Show more',
   map: {
     marker: { one: '%{name}, %{venueName}', other: '%{count} tournaments at %{venueName}' },

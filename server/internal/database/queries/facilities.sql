@@ -25,10 +25,20 @@ ORDER BY to_unit_vector(lat, lng) <-> to_unit_vector(@lat::float8, @lng::float8)
 LIMIT @row_limit::integer;
 
 -- name: SearchFacilitiesByName :many
+-- Without a position no public match is better than another, so the scan stops at the first page of them.
 SELECT * FROM facilities
-WHERE ((is_public AND @includes_public::boolean) OR created_by = @user_id::uuid)
-    AND search_text LIKE @indexed_pattern::text AND search_text LIKE ALL(@other_patterns::text[])
-ORDER BY created_by IS NOT DISTINCT FROM @user_id::uuid DESC, search_text COLLATE "C"
+WHERE id IN (
+    SELECT own.id FROM facilities AS own
+    WHERE own.created_by = @user_id::uuid
+        AND own.search_text LIKE @indexed_pattern::text AND own.search_text LIKE ALL(@other_patterns::text[])
+    UNION ALL (
+        SELECT listed.id FROM facilities AS listed
+        WHERE listed.is_public AND @includes_public::boolean
+            AND listed.search_text LIKE @indexed_pattern::text AND listed.search_text LIKE ALL(@other_patterns::text[])
+        LIMIT @row_limit::integer
+    )
+)
+ORDER BY created_by IS NOT DISTINCT FROM @user_id::uuid DESC, search_text
 LIMIT @row_limit::integer;
 
 -- name: ListSelectableCourts :many
