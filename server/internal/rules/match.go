@@ -75,14 +75,14 @@ type MatchRules struct {
 	TimeoutSeconds    int `json:"timeoutSeconds"`
 }
 
-// GetSetsToWin returns the number of sets that wins the match.
-func (rules MatchRules) GetSetsToWin() int {
+// getSetsToWin returns the number of sets that wins the match.
+func (rules MatchRules) getSetsToWin() int {
 	return rules.BestOf/2 + 1
 }
 
-// GetTargetPoints returns the points that win the set at the zero-based
+// getTargetPoints returns the points that win the set at the zero-based
 // setIndex. A one-set match has no deciding set.
-func (rules MatchRules) GetTargetPoints(setIndex int) int {
+func (rules MatchRules) getTargetPoints(setIndex int) int {
 	if rules.BestOf > 1 && setIndex == rules.BestOf-1 {
 		return rules.DecidingSetPoints
 	}
@@ -92,7 +92,7 @@ func (rules MatchRules) GetTargetPoints(setIndex int) int {
 // getSetWinner returns the side that has won the set at setIndex, or SideNone.
 func (rules MatchRules) getSetWinner(setIndex int, score SetScore) Side {
 	high, low := max(score.Home, score.Away), min(score.Home, score.Away)
-	if high < rules.GetTargetPoints(setIndex) || high-low < minimumLead {
+	if high < rules.getTargetPoints(setIndex) || high-low < minimumLead {
 		return SideNone
 	}
 	return score.getLeader()
@@ -100,7 +100,7 @@ func (rules MatchRules) getSetWinner(setIndex int, score SetScore) Side {
 
 // getMatchWinner returns the side that has won enough sets, or SideNone.
 func (rules MatchRules) getMatchWinner(setsWon SetScore) Side {
-	if max(setsWon.Home, setsWon.Away) < rules.GetSetsToWin() {
+	if max(setsWon.Home, setsWon.Away) < rules.getSetsToWin() {
 		return SideNone
 	}
 	return setsWon.getLeader()

@@ -119,12 +119,12 @@ func (rules MatchRules) countLegalSets(setScores []SetScore) (SetScore, error) {
 func (rules MatchRules) awardSet(setIndex int, score SetScore, winnerSide Side) SetScore {
 	loserSide := winnerSide.Opposite()
 	loserPoints := score.Get(loserSide)
-	winnerPoints := max(rules.GetTargetPoints(setIndex), loserPoints+minimumLead)
+	winnerPoints := max(rules.getTargetPoints(setIndex), loserPoints+minimumLead)
 	return SetScore{}.add(winnerSide, winnerPoints).add(loserSide, loserPoints)
 }
 
 func (rules MatchRules) awardRemainingSets(setScores []SetScore, winnerSide Side) []SetScore {
-	for range rules.GetSetsToWin() - rules.CountSetsWon(setScores).Get(winnerSide) {
+	for range rules.getSetsToWin() - rules.CountSetsWon(setScores).Get(winnerSide) {
 		setScores = append(setScores, rules.awardSet(len(setScores), SetScore{}, winnerSide))
 	}
 	return setScores

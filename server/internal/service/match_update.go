@@ -37,13 +37,6 @@ func lockOrganizedMatch(ctx context.Context, tx *transaction, userID, matchID uu
 	return tournament, match, requireTournamentStatus(tournament, api.TournamentStatusRunning)
 }
 
-func requireTournamentStatus(tournament database.Tournament, statuses ...api.TournamentStatus) error {
-	if !slices.Contains(statuses, tournament.Status) {
-		return NewError(api.ErrorCodeTournamentStatusConflict, "the tournament is %s, expected one of %v", tournament.Status, statuses)
-	}
-	return nil
-}
-
 func requireMatchStatus(match database.Match, statuses ...api.MatchStatus) error {
 	if !slices.Contains(statuses, match.Status) {
 		return NewError(api.ErrorCodeMatchStatusConflict, "the match is %s, expected one of %v", match.Status, statuses)

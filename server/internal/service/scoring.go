@@ -81,10 +81,8 @@ func checkScoringPermission(stored database.GetScoringStateRow, userID uuid.UUID
 		return NewError(api.ErrorCodeMatchClosed, "the match is %s", match.Status)
 	case !isSameID(match.ScorerID, userID), isBoundElsewhere(match, &batch.DeviceID), batch.ScoringEpoch < match.ScoringEpoch:
 		return NewError(api.ErrorCodeAnotherScorerActive, "Another scorer is active")
-	case match.HomeTeamID == nil || match.AwayTeamID == nil:
-		return NewError(api.ErrorCodeMatchTeamsUnknown, "a team of the match is not known yet")
 	default:
-		return nil
+		return requireKnownTeams(match)
 	}
 }
 

@@ -42,8 +42,8 @@ func (s *Service) UpdateTournament(ctx context.Context, userID, tournamentID uui
 }
 
 func editTournament(ctx context.Context, tx *transaction, userID uuid.UUID, tournament database.Tournament, input api.TournamentInput) (api.Tournament, error) {
-	if tournament.Status == api.TournamentStatusFinished || tournament.Status == api.TournamentStatusCancelled {
-		return api.Tournament{}, newTournamentStatusError(tournament, "edited")
+	if err := requireTournamentStatus(tournament, api.TournamentStatusDraft, api.TournamentStatusOpen, api.TournamentStatusRunning); err != nil {
+		return api.Tournament{}, err
 	}
 	current, err := loadTournamentDetail(ctx, tx.Queries, userID, tournament)
 	if err != nil {

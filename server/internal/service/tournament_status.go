@@ -3,6 +3,7 @@ package service
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -27,8 +28,8 @@ func (s *Service) DeleteTournament(ctx context.Context, userID, tournamentID uui
 		if err != nil {
 			return err
 		}
-		if tournament.Status != api.TournamentStatusDraft {
-			return newTournamentStatusError(tournament, "deleted")
+		if err := requireTournamentStatus(tournament, api.TournamentStatusDraft); err != nil {
+			return err
 		}
 		tx.revalidateTournamentAccess(tournamentID)
 		return tx.DeleteTournament(ctx, tournamentID)
@@ -55,8 +56,8 @@ func openTournament(ctx context.Context, tx *transaction, tournament database.To
 	if tournament.Status == api.TournamentStatusOpen {
 		return tournament, nil
 	}
-	if tournament.Status != api.TournamentStatusDraft {
-		return tournament, newTournamentStatusError(tournament, "opened")
+	if err := requireTournamentStatus(tournament, api.TournamentStatusDraft); err != nil {
+		return tournament, err
 	}
 	tournament, err := tx.MarkTournamentOpen(ctx, database.MarkTournamentOpenParams{ID: tournament.ID, OpenedAt: tx.now})
 	if err != nil {
@@ -85,6 +86,9 @@ func cancelTournament(ctx context.Context, tx *transaction, tournament database.
 	return tx.MarkTournamentCancelled(ctx, tournament.ID)
 }
 
-func newTournamentStatusError(tournament database.Tournament, action string) *Error {
-	return NewError(api.ErrorCodeTournamentStatusConflict, "a tournament with status %s cannot be %s", tournament.Status, action)
+func requireTournamentStatus(tournament database.Tournament, statuses ...api.TournamentStatus) error {
+	if !slices.Contains(statuses, tournament.Status) {
+		return NewError(api.ErrorCodeTournamentStatusConflict, "the tournament is %s, expected one of %v", tournament.Status, statuses)
+	}
+	return nil
 }
