@@ -25,10 +25,7 @@ test('sign-out warns about unsent points, which arrive after the next sign-in', 
   await connection.cut();
   await tapEvents(page, 'HHA');
   await page.getByRole('button', { name: 'Leave scoring' }).click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Leave' })
-    .click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Leave' }).click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
