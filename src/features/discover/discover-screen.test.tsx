@@ -14,6 +14,11 @@ import type { LocationAdapter } from '@/device';
 
 import { DiscoverScreen } from './discover-screen';
 
+// FlashList updates its state from an animation frame, outside `act`. Browser tests cover the real list.
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+
 const RIMINI: City = { name: 'Rimini', country: 'Italy', countryCode: 'IT', ...FAKE_POSITION };
 const MILAN: City = { ...RIMINI, name: 'Milan', lat: 45.46, lng: 9.19 };
 const TOURNAMENT_NAME = 'Riviera Summer Open';
@@ -69,6 +74,16 @@ describe('the search area', () => {
 
     await screen.findByText(TOURNAMENT_NAME);
     expect(getLastSearch(api)).toMatchObject({ lat: '45.46', lng: '9.19' });
+  });
+
+  test('is not needed to create a tournament', async () => {
+    const { getPathname } = await renderDiscover(createApi(), {
+      getPermission: async () => 'denied',
+    });
+
+    await pressControl('button', 'Create');
+
+    expect(getPathname()).toBe('/tournaments/new');
   });
 
   test('is asked for again when the phone has no position', async () => {

@@ -1,4 +1,6 @@
-import { Screen, SkeletonGroup } from '@/components/ui';
+import { router } from 'expo-router';
+
+import { Button, Screen, SkeletonGroup } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useSearchAreaQuery } from '@/queries/search-area';
 
@@ -12,7 +14,21 @@ export function DiscoverScreen() {
   if (area) return <AreaTournaments area={area} />;
 
   return (
-    <Screen isTab title={translate('discover.title')}>
+    <Screen
+      isTab
+      title={translate('discover.title')}
+      headerRight={
+        !isPending && (
+          <Button
+            label={translate('discover.create')}
+            icon="add"
+            variant="secondary"
+            size="small"
+            onPress={() => router.push('/tournaments/new')}
+          />
+        )
+      }
+    >
       <InviteShortcut />
       {isPending ? (
         <SkeletonGroup>

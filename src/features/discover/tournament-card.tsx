@@ -41,7 +41,7 @@ export function TournamentCard({ tournament, isCompact, style }: TournamentCardP
           <Row gap="xs">
             <DetailLine icon="location-outline" text={tournament.venueName} numberOfLines={1} />
             {distanceKm !== undefined && (
-              <Text variant="caption" color="textSecondary">
+              <Text variant="caption" color="textSecondary" style={styles.distance}>
                 · {formatDistance(distanceKm)}
               </Text>
             )}
@@ -117,6 +117,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: 14,
   },
+  distance: { flexShrink: 0 },
   skeleton: { flex: 1 },
   spots: { paddingVertical: 3 },
 });
