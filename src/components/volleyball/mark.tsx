@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '@/theme';
@@ -27,10 +28,10 @@ export function BallShape({ color = colors.accent, seamColor = colors.onAccent }
 }
 
 /** The Sideout ball, which is also the serve indicator. Decorative. */
-export function Mark({ size, ...ballColors }: BallColors & { size: number }) {
+export const Mark = memo(function Mark({ size, ...ballColors }: BallColors & { size: number }) {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="-50 -50 100 100">
       <BallShape {...ballColors} />
     </Svg>
   );
-}
+});

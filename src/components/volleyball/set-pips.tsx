@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui';
@@ -7,7 +8,7 @@ import { radii } from '@/theme';
 type SetPipsProps = { wonCount: number; requiredCount: number; color: string };
 
 /** One pip per set needed to win the match, filled for each set won. */
-export function SetPips({ wonCount, requiredCount, color }: SetPipsProps) {
+export const SetPips = memo(function SetPips({ wonCount, requiredCount, color }: SetPipsProps) {
   return (
     <Row
       role="img"
@@ -26,7 +27,7 @@ export function SetPips({ wonCount, requiredCount, color }: SetPipsProps) {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 6 },

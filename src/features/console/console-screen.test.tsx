@@ -91,7 +91,7 @@ describe('the result summary', () => {
     await screen.findByText('Result sent');
 
     server.finalise();
-    await act(async () => {
+    act(() => {
       socket.accept();
       socket.deliver({ type: 'match_status', snapshot: server.getSnapshot() });
     });
