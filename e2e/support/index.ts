@@ -14,3 +14,5 @@ export * from './sign-in';
 export * from './teams';
 export * from './tournaments';
 export * from './users';
+export * from './dashboard';
+export * from './wizard';
