@@ -13,6 +13,7 @@ import {
   getCourtTile,
   getMatchAt,
   holdRequests,
+  LONG_NAME,
   openDashboard,
   pressButton,
   pressDialogButton,
@@ -20,7 +21,7 @@ import {
   test,
 } from '../support';
 
-const toLongName = (name: string) => `${name} Associazione Sportiva Dilettantistica di Riccione Mare`.slice(0, 60).trim();
+const toLongName = (name: string) => `${name} ${LONG_NAME}`.slice(0, 60);
 
 test('dashboard during the day', async ({ device: { page, connection }, user }) => {
   const { tournament } = await createMatchDay(user);
@@ -43,7 +44,7 @@ test('dashboard during the day', async ({ device: { page, connection }, user }) 
 });
 
 test('dashboard with long names', async ({ page, user }) => {
-  const { tournament } = await createMatchDay(user, TEAM_NAMES.map(toLongName), toLongName('Trofeo'));
+  const { tournament } = await createMatchDay(user, TEAM_NAMES.map(toLongName), LONG_NAME);
   await openDashboard(page, tournament.id);
   await captureScreen(page, 'dashboard/long-names');
   await chooseCourtAction(page, 1, 'Enter result');
@@ -69,6 +70,7 @@ test('match actions', async ({ page, user }) => {
   await fillSetScores(page, [21, 18], [21, 20]);
   await captureScreen(page, 'dashboard/result-error');
   await pressDialogButton(page, 'Close');
+  await pressDialogButton(page, /^Discard/);
 
   await chooseCourtAction(page, 2, 'Assign scorer');
   await captureScreen(page, 'dashboard/scorer');
@@ -147,7 +149,7 @@ test('dashboard without data', async ({ device: { page, connection } }) => {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'dashboard/loading');
 
-  await releaseRequests();
+  releaseRequests();
   await expect(page.getByRole('heading', { name: 'For the organizer' })).toBeVisible();
   await captureScreen(page, 'dashboard/not-organizer');
 });

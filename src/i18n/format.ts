@@ -107,6 +107,11 @@ export function formatScore(score: { home: number; away: number }): string {
   return `${score.home}–${score.away}`;
 }
 
+/** "21–17, 21–19". */
+export function formatSetScores(setScores: readonly { home: number; away: number }[]): string {
+  return setScores.map(formatScore).join(', ');
+}
+
 /** Joins the non-empty parts with a middle dot: "Pool A · Court 1". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -10,6 +10,7 @@ export { ConnectionBanner } from './connection-banner';
 export { DateField } from './date-field';
 export { DateRangeField } from './date-range-field';
 export { DetailLine } from './detail-line';
+export { DiscardChangesDialog } from './discard-changes-dialog';
 export { EmptyState } from './empty-state';
 export { ErrorState } from './error-state';
 export { Field, FieldMessage, PickerField } from './field';

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { translate } from '@/i18n';
 import { colors, radii, sizes, spacing, useLayout } from '@/theme';
 
 import { Appear } from './appear';
+import { DiscardChangesDialog } from './discard-changes-dialog';
 import { IconButton } from './icon-button';
 import { Overlay } from './overlay';
 import { Column, Row } from './stack';
@@ -18,6 +19,8 @@ export type SheetProps = {
   title: string;
   preserveTitleCase?: boolean;
   subtitle?: string;
+  /** Asks before closing, so that a stray tap on the scrim loses nothing that was typed. */
+  hasChanges?: boolean;
   onClose: () => void;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
@@ -29,16 +32,18 @@ export function Sheet({ isVisible = true, ...props }: SheetProps) {
   return isVisible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, preserveTitleCase, subtitle, onClose, footer, children }: SheetProps) {
+function OpenSheet({ title, preserveTitleCase, subtitle, hasChanges, onClose, footer, children }: SheetProps) {
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingClose(true) : onClose;
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isTablet || isKeyboardVisible ? 0 : insets.bottom;
 
   return (
-    <Overlay label={title} position={isTablet ? 'center' : 'bottom'} onClose={onClose}>
+    <Overlay label={title} position={isTablet ? 'center' : 'bottom'} onClose={requestClose}>
       <Appear
-        onAccessibilityEscape={onClose}
+        onAccessibilityEscape={requestClose}
         style={[styles.panel, isTablet && styles.floating, { paddingBottom: bottomInset }]}
       >
         <Row gap="md" style={styles.header}>
@@ -57,7 +62,7 @@ function OpenSheet({ title, preserveTitleCase, subtitle, onClose, footer, childr
               </Text>
             ) : null}
           </Column>
-          <IconButton icon="close" label={translate('common.close')} onPress={onClose} />
+          <IconButton icon="close" label={translate('common.close')} onPress={requestClose} />
         </Row>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
@@ -68,6 +73,7 @@ function OpenSheet({ title, preserveTitleCase, subtitle, onClose, footer, childr
           </Column>
         ) : null}
       </Appear>
+      {isConfirmingClose && <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />}
     </Overlay>
   );
 }

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { Match } from '@/api';
 import { Button, Row, Text, Touchable } from '@/components/ui';
 import { getMatchName, getStageName } from '@/components/volleyball';
-import { joinDetails, translate } from '@/i18n';
+import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { sizes } from '@/theme';
 
 import { useFinaliseResult } from './actions/use-match-commands';
 import { useDashboard } from './dashboard-context';
-import { formatResult, formatSetScores } from './matches/format-result';
+import { formatResult } from './matches/format-result';
 import { QueueCard } from './queue-card';
 
 export function ConfirmationQueue() {
@@ -30,14 +30,14 @@ function ConfirmationEntry({ match }: { match: Match }) {
   const { finaliseResult, isFinalising } = useFinaliseResult(match);
 
   return (
-    <Row gap="md">
+    <Row wrap gap="sm" justify="flex-end">
       <Touchable
         onPress={() => openDialog({ type: 'matchMenu', matchId: match.id })}
         style={styles.result}
       >
         <Text variant="bodyStrong">{formatResult(match, snapshot)}</Text>
         <Text variant="caption" color="textSecondary">
-          {joinDetails(getStageName(match), formatSetScores(snapshot))}
+          {joinDetails(getStageName(match), formatSetScores(snapshot.setScores))}
         </Text>
       </Touchable>
       <Button
@@ -55,5 +55,5 @@ function ConfirmationEntry({ match }: { match: Match }) {
 }
 
 const styles = StyleSheet.create({
-  result: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  result: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Column, Row, Screen, SegmentedControl } from '@/components/ui';
 import { ChampionBanner } from '@/components/volleyball';
@@ -26,14 +26,21 @@ export function DashboardLayout({ banner, onRefresh }: DashboardLayoutProps) {
   const { tournament, matchesByStatus } = useDashboard();
   const { isTablet } = useLayout();
   const [segment, setSegment] = useState<Segment>('courts');
+  const scrollRef = useRef<ScrollView>(null);
   const segmentOptions = SEGMENTS.map((value) => ({
     value,
     label: translate(`dashboard.segments.${value}`, { count: matchesByStatus.disputed.length }),
   }));
 
+  function selectSegment(value: Segment) {
+    setSegment(value);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
   return (
     <Screen
       isWide
+      scrollRef={scrollRef}
       title={tournament.settings.name}
       preserveTitleCase
       subtitle={<StageSubtitle />}
@@ -47,7 +54,7 @@ export function DashboardLayout({ banner, onRefresh }: DashboardLayoutProps) {
             label={translate('dashboard.segments.label')}
             options={segmentOptions}
             value={segment}
-            onChange={setSegment}
+            onChange={selectSegment}
           />
         )
       }

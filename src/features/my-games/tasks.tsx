@@ -1,7 +1,7 @@
 import type { Match } from '@/api';
 import { useNow } from '@/components/ui';
 import { getConfirmationDeadline, getMatchName, getSideName } from '@/components/volleyball';
-import { formatDuration, formatScore, joinDetails, translate } from '@/i18n';
+import { formatDuration, formatScore, formatSetScores, joinDetails, translate } from '@/i18n';
 import type { StoredMatch } from '@/scoring';
 
 import { TaskCard } from './task-card';
@@ -56,7 +56,7 @@ export function StoredLogTask({ stored }: { stored: StoredMatch }) {
       title={translate(`myGames.tasks.${problem}`)}
       detail={joinDetails(
         getMatchName(stored.match),
-        problem !== 'rejected' && stored.setScores.map(formatScore).join(', '),
+        problem !== 'rejected' && formatSetScores(stored.setScores),
         translate(`myGames.tasks.${problem}Detail`),
       )}
       icon={problem === 'unsent' ? 'cloud-upload' : 'alert'}

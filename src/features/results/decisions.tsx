@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Decision, Match } from '@/api';
 import { Card, Column, ListCard, SectionLabel, Text } from '@/components/ui';
 import { getSideName } from '@/components/volleyball';
-import { formatScore, joinDetails, translate } from '@/i18n';
+import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { formatVenueInstant } from './format-venue-instant';
@@ -45,7 +45,7 @@ function DecisionRow(props: DecisionProps) {
           resultType && resultType !== 'played' && translate(`labels.resultType.${resultType}`),
         )}
       </Text>
-      {setScores.length > 0 && <Text variant="score">{setScores.map(formatScore).join(', ')}</Text>}
+      {setScores.length > 0 && <Text variant="score">{formatSetScores(setScores)}</Text>}
       <Text variant="caption" color="textSecondary">
         {describeAuthor(props)}
       </Text>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Match, RejectedLog, SetScore } from '@/api';
 import { Button, Card, Column, Row, SectionLabel, Sheet, Text } from '@/components/ui';
-import { formatScore, joinDetails, translate } from '@/i18n';
+import { formatSetScores, joinDetails, translate } from '@/i18n';
 
 import { formatVenueInstant } from './format-venue-instant';
 import { PointLog } from './point-log';
@@ -31,7 +31,7 @@ function RejectedLogCard({
         <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
-        <Text variant="scoreMedium">{log.setScores.map(formatScore).join(', ')}</Text>
+        <Text variant="scoreMedium">{formatSetScores(log.setScores)}</Text>
       </Column>
       <Row>
         <Button

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { Tournament, TournamentInput } from '@/api';
 import {
-  ConfirmDialog,
+  DiscardChangesDialog,
   EmptyState,
   getVisibleData,
   QueryContent,
@@ -77,19 +77,13 @@ function EditWizard({ tournament }: { tournament: Tournament }) {
         onSubmit={saveChanges}
         onLeave={() => (hasChanges ? setIsConfirmingLeave(true) : leaveScreen(goBack))}
       />
-      <ConfirmDialog
-        isVisible={isConfirmingLeave}
-        isDestructive
-        title={translate('wizard.discard.title')}
-        message={translate('wizard.discard.message')}
-        confirmLabel={translate('wizard.discard.confirm')}
-        cancelLabel={translate('wizard.discard.cancel')}
-        onConfirm={() => {
+      {isConfirmingLeave && <DiscardChangesDialog
+ onDiscard={() => {
           setIsConfirmingLeave(false);
           leaveScreen(goBack);
         }}
         onCancel={() => setIsConfirmingLeave(false)}
-      />
+      />}
     </>
   );
 }

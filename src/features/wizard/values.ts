@@ -1,4 +1,4 @@
-import type { Discipline, Facility, MatchRules, Surface, Tournament, TournamentInput } from '@/api';
+import type { Discipline, Facility, MatchRules, Tournament, TournamentInput } from '@/api';
 import type { DateRange } from '@/components/ui';
 import { suggestPoolCount } from '@/components/volleyball/pool-format';
 
@@ -31,7 +31,6 @@ const INDOOR_RULES: MatchRules = {
 const OUTDOOR_RULES: MatchRules = { ...INDOOR_RULES, setPoints: 21, timeoutsPerSet: 1 };
 
 interface DisciplineDefaults {
-  surface: Surface;
   playersOnCourt: number;
   rules: MatchRules;
   rosterMin: number;
@@ -39,17 +38,15 @@ interface DisciplineDefaults {
 }
 
 export const DISCIPLINE_DEFAULTS: Record<Discipline, DisciplineDefaults> = {
-  indoor6: {
-    surface: 'indoor',
-    playersOnCourt: 6,
+  indoor6: { playersOnCourt: 6,
     rules: INDOOR_RULES,
     rosterMin: 6,
     rosterMax: 14,
   },
-  beach2: { surface: 'sand', playersOnCourt: 2, rules: OUTDOOR_RULES, rosterMin: 2, rosterMax: 3 },
-  beach3: { surface: 'sand', playersOnCourt: 3, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 5 },
-  beach4: { surface: 'sand', playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 4, rosterMax: 6 },
-  green: { surface: 'grass', playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 6 },
+  beach2: { playersOnCourt: 2, rules: OUTDOOR_RULES, rosterMin: 2, rosterMax: 3 },
+  beach3: { playersOnCourt: 3, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 5 },
+  beach4: { playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 4, rosterMax: 6 },
+  green: { playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 6 },
 };
 
 export function createDefaultValues(timeZone: string): WizardValues {

@@ -12,6 +12,7 @@ export const dashboardStrings = {
   },
   statistics: {
     played: 'matches played',
+    playedShort: 'played',
     live: 'live now',
     delay: 'longest delay',
     onTime: 'On time',
@@ -46,10 +47,12 @@ export const dashboardStrings = {
     scoredBy: '%{name} scores',
     scoredByYou: 'you score',
     noMoreMatches: 'No more matches on this court',
+    teamBusy: 'Still on %{court}: %{team}',
     waitingForTeams: 'Waiting for earlier results',
   },
   matches: {
     label: 'Matches',
+    actionsFor: 'Actions for %{match}',
     opensActions: 'Opens the match’s actions',
     scheduled: 'Up next',
     live: 'Live',
@@ -198,6 +201,7 @@ export const dashboardStrings = {
     forfeitSide: 'Who did not play',
     retiredSide: 'Who stopped playing',
     both: 'Neither team played',
+    fixScore: 'Fix the marked set',
     chooseSide: 'Choose the team',
     forfeitHint: 'They lose every set to nil and earn no table points.',
     bothHint: 'A loss for each, with no sets or points.',

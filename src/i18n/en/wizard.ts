@@ -17,12 +17,6 @@ export const wizardStrings = {
     message: 'Everything in this draft will be cleared.',
     confirm: 'Clear the draft',
   },
-  discard: {
-    title: 'Leave without saving?',
-    message: 'Your changes to the tournament will be lost.',
-    confirm: 'Discard changes',
-    cancel: 'Keep editing',
-  },
   notEditable: {
     title: 'It can’t be edited',
     notOrganizer: 'Only the organizer can change this tournament.',
@@ -41,7 +35,7 @@ export const wizardStrings = {
     title: 'The basics',
     intro: 'What you are playing, and when.',
     name: 'Name',
-    namePlaceholder: 'Summer Beach Open',
+    namePlaceholder: 'Such as Summer Beach Open',
     discipline: 'Discipline',
     dates: 'Dates',
     lastDay: 'Last day',
@@ -166,7 +160,7 @@ export const wizardStrings = {
     rankingRule: 'Rank pools by',
     ranking: { points_first: 'Table points', wins_first: 'Matches won' },
     rankingHint: {
-      points_first: 'A win earns 3 points, or 2 against 1 after a deciding set.',
+      points_first: 'A win earns 3 points. After a deciding set the winner gets 2 and the loser 1.',
       wins_first: 'Matches won come first, then table points.',
     },
     draftHint: 'It starts as a draft that only you can see. You open enrolment next.',

@@ -37,7 +37,12 @@ interface ActionDialogProps {
 function ActionDialog({ action, targetName, mutation }: ActionDialogProps) {
   const { closeDialog } = useDashboard();
   const finishAction = useFinishAction();
-  const onSuccess = () => finishAction(translate(`dashboard.${action}.done`));
+
+  // A discard unmounts this dialog, after which the callbacks of `mutate` would not run.
+  async function confirmAction() {
+    const [{ status }] = await Promise.allSettled([mutation.mutateAsync()]);
+    if (status === 'fulfilled') finishAction(translate(`dashboard.${action}.done`));
+  }
 
   return (
     <ConfirmDialog
@@ -47,7 +52,7 @@ function ActionDialog({ action, targetName, mutation }: ActionDialogProps) {
       isDestructive={action !== 'handOver'}
       isLoading={mutation.isPending}
       error={mutation.error ? describeRefusal(mutation.error) : undefined}
-      onConfirm={() => mutation.mutate(undefined, { onSuccess })}
+      onConfirm={confirmAction}
       onCancel={closeDialog}
     />
   );

@@ -3,12 +3,12 @@ import { useRouter } from 'expo-router';
 import type { Match, MatchStatus } from '@/api';
 import { ActionSheet, type SheetAction } from '@/components/ui';
 import { getMatchName, getStatusName } from '@/components/volleyball';
-import { joinDetails, translate } from '@/i18n';
+import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 
 import { hasBothTeams } from '../courts/court-state';
 import { useDashboard, type MatchDialogType } from '../dashboard-context';
-import { formatBooking, formatSetScores } from '../matches/format-result';
+import { formatBooking } from '../matches/format-result';
 import { useScorerLabel } from '../matches/use-scorer-label';
 import { useFinaliseResult, useStartMatch } from './use-match-commands';
 
@@ -35,7 +35,7 @@ export function MatchMenu({ match }: { match: Match }) {
       subtitle={joinDetails(
         formatBooking(match),
         hasStarted && getStatusName(snapshot),
-        formatSetScores(snapshot),
+        formatSetScores(snapshot.setScores),
       )}
       actions={ACTIONS_BY_STATUS[snapshot.status].map((name) => actions[name])}
       onClose={closeDialog}

@@ -43,6 +43,7 @@ export function ResultSheet({ match }: { match: Match }) {
     <Sheet
       title={translate(`dashboard.actions.${isCorrection ? 'correctResult' : 'enterResult'}`)}
       subtitle={getMatchName(match)}
+      hasChanges={form.hasTypedScores || reason !== ''}
       onClose={closeDialog}
       footer={
         <SubmitFooter

@@ -5,7 +5,7 @@ import {
   useSetScoresForm,
   type SetScoresFormState,
 } from '@/components/volleyball/use-set-scores-form';
-import { translate } from '@/i18n';
+import { formatSetScores, translate } from '@/i18n';
 import { findResultError } from '@/scoring/rules/result-validation';
 
 type Result = Pick<DecisionInput, 'resultType' | 'concedingSide' | 'setScores'>;
@@ -49,7 +49,8 @@ function getPlayedScores({ eventCount, resultType, setScores }: MatchSnapshot) {
 export function useResultForm(match: Match, snapshot: MatchSnapshot) {
   const [resultType, setResultType] = useState<ResultType>(snapshot.resultType ?? 'played');
   const [selectedSide, selectSide] = useState(snapshot.concedingSide);
-  const playedForm = useSetScoresForm(match.rules, getPlayedScores(snapshot));
+  const initialScores = getPlayedScores(snapshot);
+  const playedForm = useSetScoresForm(match.rules, initialScores);
   const scoresForm = resultType === 'retired' ? toRetirementForm(playedForm, match) : playedForm;
   const sideOptions = CONCEDING_SIDES[resultType];
   const concedingSide = sideOptions.find((side) => side === selectedSide);
@@ -62,13 +63,16 @@ export function useResultForm(match: Match, snapshot: MatchSnapshot) {
   };
   const sideProblem =
     sideOptions.length > 0 && !concedingSide ? translate('dashboard.result.chooseSide') : undefined;
+  // The form shows an illegal set's problem beside that set.
+  const scoresProblem = scoresForm.invalidSetIndex === null ? scoresForm.problem : translate('dashboard.result.fixScore');
 
   return {
     result,
     resultType,
     sideOptions,
     scoresForm: hasScores ? scoresForm : null,
-    problem: sideProblem ?? (hasScores ? scoresForm.problem : undefined),
+    hasTypedScores: formatSetScores(playedForm.filledSets) !== formatSetScores(initialScores),
+    problem: sideProblem ?? (hasScores ? scoresProblem : undefined),
     setResultType,
     selectSide,
   };

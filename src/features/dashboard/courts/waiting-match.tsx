@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import type { Match } from '@/api';
-import { Button, DetailLine, Row } from '@/components/ui';
+import type { Match, TeamLabel } from '@/api';
+import { Button, DetailLine, Row, Text } from '@/components/ui';
 import { getStageName } from '@/components/volleyball';
 import { formatVenueStart, joinDetails, translate } from '@/i18n';
 import { spacing } from '@/theme';
@@ -24,6 +24,7 @@ export function WaitingMatch({ match, now }: { match: Match; now: number }) {
   return (
     <>
       <TileMatch match={match} caption={caption} />
+      <BusyTeamWarning match={match} />
       <Row style={styles.actions}>
         {hasBothTeams(match) ? (
           <StartButtons match={match} isUrgent={isDelayed} />
@@ -35,6 +36,23 @@ export function WaitingMatch({ match, now }: { match: Match; now: number }) {
         )}
       </Row>
     </>
+  );
+}
+
+/** Names a team of `match` that is still playing on another court. */
+function BusyTeamWarning({ match }: { match: Match }) {
+  const { matchesByStatus } = useDashboard();
+  const findLiveMatch = (team: TeamLabel) =>
+    matchesByStatus.live.find(({ homeTeam, awayTeam }) =>
+      [homeTeam?.id, awayTeam?.id].includes(team.id),
+    );
+  const busyTeam = [match.homeTeam, match.awayTeam].find((team) => team && findLiveMatch(team));
+  const court = busyTeam && findLiveMatch(busyTeam)?.court;
+  if (!busyTeam || !court) return null;
+  return (
+    <Text variant="caption" color="warning" numberOfLines={1}>
+      {translate('dashboard.court.teamBusy', { team: busyTeam.name, court: court.label })}
+    </Text>
   );
 }
 

@@ -7,11 +7,6 @@ export function formatResult(match: Match, { setsWon }: MatchSnapshot): string {
   return [getSideName(match, 'home'), formatScore(setsWon), getSideName(match, 'away')].join(' ');
 }
 
-/** "21–17, 21–19". */
-export function formatSetScores({ setScores }: MatchSnapshot): string {
-  return setScores.map(formatScore).join(', ');
-}
-
 /** "Pool A · 11:00 · Court 1". */
 export function formatBooking(match: Match): string {
   return joinDetails(getStageName(match), formatVenueStart(match.scheduledAt), match.court.label);

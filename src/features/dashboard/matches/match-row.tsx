@@ -1,30 +1,31 @@
 import { StyleSheet } from 'react-native';
 
 import type { Match, MatchSnapshot } from '@/api';
-import { Button, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Button, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { describeMatch, getMatchName, getStageName, getStatusName } from '@/components/volleyball';
-import { formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
+import { formatSetScores, formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { spacing, useLayout } from '@/theme';
 
 import { useDashboard } from '../dashboard-context';
-import { formatBooking, formatResult, formatSetScores } from './format-result';
+import { formatBooking, formatResult } from './format-result';
 
-/** The scorer before the start; afterwards the points, and any status that is not the usual one. */
-function describeProgress(match: Match, snapshot: MatchSnapshot): string | undefined {
-  const { status, resultType = 'played' } = snapshot;
-  if (status === 'scheduled') return match.scorer?.displayName;
+/** The points, after any status other than that of a played, final result. */
+function describeScore(snapshot: MatchSnapshot): string {
+  const { status, resultType = 'played', setScores } = snapshot;
   const isUsualResult = status === 'final' && resultType === 'played';
-  return joinDetails(!isUsualResult && getStatusName(snapshot), formatSetScores(snapshot));
+  return joinDetails(!isUsualResult && getStatusName(snapshot), formatSetScores(setScores));
 }
 
 export function MatchRow({ match }: { match: Match }) {
   const { courts, hasOtherScorers, openDialog } = useDashboard();
   const { isWide } = useLayout();
   const snapshot = useMatchSnapshot(match);
-  const hasResult = snapshot.status !== 'scheduled' && snapshot.status !== 'live';
-  const needsScorer = snapshot.status === 'scheduled' && !match.scorer && hasOtherScorers;
+  const isScheduled = snapshot.status === 'scheduled';
+  const hasResult = !isScheduled && snapshot.status !== 'live';
+  const hasAssignButton = isWide && isScheduled && !match.scorer && hasOtherScorers;
   const courtLabel = courts.find(({ id }) => id === match.court.id)?.label;
+  const openMenu = () => openDialog({ type: 'matchMenu', matchId: match.id });
   const day = formatVenueDay(match.scheduledAt);
 
   return (
@@ -32,14 +33,14 @@ export function MatchRow({ match }: { match: Match }) {
       <Touchable
         aria-label={`${describeMatch(match, snapshot)}, ${formatBooking(match)}`}
         accessibilityHint={translate('dashboard.matches.opensActions')}
-        onPress={() => openDialog({ type: 'matchMenu', matchId: match.id })}
+        onPress={openMenu}
         style={styles.row}
       >
         <Text variant="score" color={snapshot.status === 'live' ? 'live' : 'text'}>
           {formatVenueTime(match.scheduledAt)}
         </Text>
         <Column fill gap="none">
-          <Text numberOfLines={2}>
+          <Text>
             {hasResult ? formatResult(match, snapshot) : getMatchName(match)}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
@@ -47,19 +48,20 @@ export function MatchRow({ match }: { match: Match }) {
               day !== translate('common.today') && day,
               courtLabel,
               getStageName(match),
-              describeProgress(match, snapshot),
+              !hasResult && match.scorer?.displayName,
             )}
           </Text>
+        {!isScheduled && <Text variant="captionStrong">{describeScore(snapshot)}</Text>}
         </Column>
-        {!(needsScorer && isWide) && <Icon name="ellipsis-horizontal" color="textSecondary" />}
+        {!hasAssignButton && <Icon name="ellipsis-horizontal" color="textSecondary" />}
       </Touchable>
-      {needsScorer && isWide && (
-        <Button
+      {hasAssignButton && (
+        <Row gap="none" style={styles.buttons}><Button
           label={translate('dashboard.actions.assignScorer')}
           variant="text"
-          style={styles.assignButton}
+          
           onPress={() => openDialog({ type: 'scorer', matchId: match.id })}
-        />
+        /><IconButton icon="ellipsis-horizontal" variant="plain" color="textSecondary" label={translate('dashboard.matches.actionsFor', { match: getMatchName(match) })} onPress={openMenu} /></Row>
       )}
     </Row>
   );
@@ -75,5 +77,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  assignButton: { marginRight: spacing.xs },
+  buttons: { marginRight: spacing.xs },
 });

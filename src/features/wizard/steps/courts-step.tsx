@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { Facility } from '@/api';
 import { Button, FieldMessage } from '@/components/ui';
+import { getUsualSurface } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
-import { DISCIPLINE_DEFAULTS } from '../values';
 import { FacilityCard } from '../venues/facility-card';
 import { FacilitySearch } from '../venues/facility-search';
 import { StepHeading } from './step-heading';
@@ -62,7 +62,7 @@ export function CourtsStep({ values, errors, saved, onChange }: StepProps) {
       {isSearching && (
         <FacilitySearch
           selectedFacilities={facilities}
-          defaultSurface={DISCIPLINE_DEFAULTS[values.discipline].surface}
+          defaultSurface={getUsualSurface(values.discipline)}
           onSelect={addFacility}
         />
       )}

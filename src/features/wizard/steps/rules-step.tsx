@@ -7,6 +7,7 @@ import {
   SegmentedControl,
   SwitchRow,
 } from '@/components/ui';
+import { getUsualSurface } from '@/components/volleyball';
 import { isInRange } from '@/components/volleyball/pool-format';
 import { translate } from '@/i18n';
 
@@ -36,7 +37,7 @@ export function RulesStep({ values, errors, saved, onChange }: StepProps) {
       <StepHeading
         title={translate('wizard.rules.title')}
         intro={translate(
-          saved ? 'wizard.rules.editIntro' : `wizard.rules.intro.${defaults.surface}`,
+          saved ? 'wizard.rules.editIntro' : `wizard.rules.intro.${getUsualSurface(values.discipline)}`,
         )}
         lockReason={lockReason}
       />
