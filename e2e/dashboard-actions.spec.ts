@@ -22,7 +22,10 @@ import {
 
 const FOUR_TEAMS = TEAM_NAMES.slice(0, 4);
 
-test('starting a match without a scorer opens the organizer’s console, and a reset undoes it', async ({ page, user }) => {
+test('starting a match without a scorer opens the organizer’s console, and a reset undoes it', async ({
+  page,
+  user,
+}) => {
   const { tournament } = await createTypedTournament(user, FOUR_TEAMS);
   await openDashboard(page, tournament.id);
 
@@ -65,8 +68,13 @@ test('after a hand-over, another phone continues from the same score', async ({ 
   await expect(getCourtTile(page, 1).getByRole('button', { name: /Live, 2–2$/ })).toBeVisible();
 });
 
-test('a move onto a booked court names the clash, and a free time is accepted', async ({ page, user }) => {
-  const { tournament, matches } = await createTypedTournament(user, FOUR_TEAMS, { advancePerPool: 1 });
+test('a move onto a booked court names the clash, and a free time is accepted', async ({
+  page,
+  user,
+}) => {
+  const { tournament, matches } = await createTypedTournament(user, FOUR_TEAMS, {
+    advancePerPool: 1,
+  });
   const { homeTeam, awayTeam } = getMatchAt(matches, 0);
   await openDashboard(page, tournament.id);
   await chooseCourtAction(page, 2, 'Reschedule');
@@ -74,7 +82,9 @@ test('a move onto a booked court names the clash, and a free time is accepted', 
   await page.getByRole('radio', { name: 'Court 1' }).click();
 
   await pressDialogButton(page, 'Move match');
-  await expect(page.getByRole('alert')).toContainText(`clashes with ${homeTeam?.name} v ${awayTeam?.name}`);
+  await expect(page.getByRole('alert')).toContainText(
+    `clashes with ${homeTeam?.name} v ${awayTeam?.name}`,
+  );
   await pressDialogButton(page, /^Time, /);
   await page.getByRole('radio', { name: 'Hour 08' }).click();
   await pressDialogButton(page, 'Done');
@@ -123,7 +133,9 @@ test('a withdrawn team forfeits its matches and ranks last', async ({ page, user
 });
 
 test('a corrected result changes who is in the bracket', async ({ page, user }) => {
-  const { tournament, matches } = await createTypedTournament(user, FOUR_TEAMS, { advancePerPool: 1 });
+  const { tournament, matches } = await createTypedTournament(user, FOUR_TEAMS, {
+    advancePerPool: 1,
+  });
   const { id, homeTeam, awayTeam } = getMatchAt(matches, 0);
   await decideResult(user, id, { action: 'enter', resultType: 'forfeit', concedingSide: 'away' });
   await openDashboard(page, tournament.id);

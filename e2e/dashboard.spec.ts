@@ -25,7 +25,10 @@ async function getBounds(locator: Locator) {
   return { top: box.y, left: box.x, right: box.x + box.width };
 }
 
-test('acceptance check 11: a tablet shows the dashboard in columns, with court tiles', async ({ openDevice, user }) => {
+test('acceptance check 11: a tablet shows the dashboard in columns, with court tiles', async ({
+  openDevice,
+  user,
+}) => {
   const { tournament } = await createMatchDay(user);
   const { page } = await openDevice(user, { viewport: TABLET_LANDSCAPE_VIEWPORT });
 
@@ -44,7 +47,10 @@ test('acceptance check 11: a tablet shows the dashboard in columns, with court t
   expect(standings.left).toBe(disputes.left);
 });
 
-test('acceptance check 12: eight teams in two pools make 12 pool matches and a 4-team bracket', async ({ page, user }) => {
+test('acceptance check 12: eight teams in two pools make 12 pool matches and a 4-team bracket', async ({
+  page,
+  user,
+}) => {
   const tournament = await createTournament(user, { poolCount: 2, advancePerPool: 2 });
   await addOrganizerTeams(user, tournament.id, TEAM_NAMES);
   await page.goto(`/tournaments/${tournament.id}/dashboard`);
@@ -56,7 +62,11 @@ test('acceptance check 12: eight teams in two pools make 12 pool matches and a 4
   await pressButton(page, 'Show 7 more');
   const matches = page.getByRole('group', { name: 'Matches' });
   await expect(matches.getByRole('button', { name: /Scheduled, Pool [AB]/ })).toHaveCount(12);
-  for (const name of ['1st Pool A v 2nd Pool B', '1st Pool B v 2nd Pool A', 'Winner SF 1 v Winner SF 2']) {
+  for (const name of [
+    '1st Pool A v 2nd Pool B',
+    '1st Pool B v 2nd Pool A',
+    'Winner SF 1 v Winner SF 2',
+  ]) {
     await expect(matches.getByText(name)).toBeVisible();
   }
   const params = { path: { tournamentId: tournament.id } };

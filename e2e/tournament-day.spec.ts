@@ -63,10 +63,15 @@ async function generateFromDashboard(page: Page) {
 
 async function openScoringTask(page: Page) {
   await page.goto('/my-games');
-  await page.getByRole('button', { name: /^(Start|Continue) scoring/ }).first().click();
+  await page
+    .getByRole('button', { name: /^(Start|Continue) scoring/ })
+    .first()
+    .click();
 }
 
-test('a tournament runs from the wizard to its champion, with every role on its own device', async ({ openDevice }) => {
+test('a tournament runs from the wizard to its champion, with every role on its own device', async ({
+  openDevice,
+}) => {
   test.slow();
   const openPage = async (displayName: string, options = {}) =>
     (await openDevice(await createUser({ displayName }), options)).page;
@@ -82,6 +87,7 @@ test('a tournament runs from the wizard to its champion, with every role on its 
     await enrolNewTeam(gainsCaptain, invitePath, 'Net Gains');
     for (const page of [scorer, spectator]) {
       await page.goto(invitePath);
+      await pressButton(page, 'See the tournament');
       await expect(page.getByRole('heading', { name: 'Sunset Cup' })).toBeVisible();
     }
   });
@@ -101,7 +107,9 @@ test('a tournament runs from the wizard to its champion, with every role on its 
     await spectator.getByRole('button', { name: /Reef Sharks v Net Gains, Live/ }).click();
     await tapEvents(scorer, 'HHAH');
     await expectLiveScore(spectator, 3, 1);
-    await expect(getCourtTile(organizer, 1).getByRole('button', { name: /Live, 3–1$/ })).toBeVisible();
+    await expect(
+      getCourtTile(organizer, 1).getByRole('button', { name: /Live, 3–1$/ }),
+    ).toBeVisible();
     await tapEvents(scorer, 'HHE');
     await gainsCaptain.goto('/my-games');
     await pressButton(gainsCaptain, /^Confirm the result/);
@@ -128,7 +136,10 @@ test('a tournament runs from the wizard to its champion, with every role on its 
   await expect(spectator.getByText('Champions').locator('..')).toHaveText('ChampionsNet Gains');
 });
 
-test('one account takes 7 typed teams to a champion, a result at a time', async ({ page, user }) => {
+test('one account takes 7 typed teams to a champion, a result at a time', async ({
+  page,
+  user,
+}) => {
   const rules = { ...BEACH_RULES, bestOf: 1 } as const;
   const tournament = await createTournament(user, { rules });
   await page.goto(`/tournaments/${tournament.id}/dashboard`);

@@ -21,7 +21,9 @@ function getTournament({ api }: TestUser, tournamentId: string) {
   return unwrap(api.GET('/tournaments/{tournamentId}', { params: { path: { tournamentId } } }));
 }
 
-test('acceptance check 2: 0 points per set shows a field error and disables Next', async ({ page }) => {
+test('acceptance check 2: 0 points per set shows a field error and disables Next', async ({
+  page,
+}) => {
   await page.goto('/tournaments/new');
   await fillBasics(page, 'Riviera Summer Open');
   await advanceToStep(page, 2);
@@ -32,7 +34,10 @@ test('acceptance check 2: 0 points per set shows a field error and disables Next
   await expect(page.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 
-test('publishing makes a draft with every choice, on courts from the registry', async ({ page, user }) => {
+test('publishing makes a draft with every choice, on courts from the registry', async ({
+  page,
+  user,
+}) => {
   const facility = { name: 'Palestra Città di Forlì', surface: 'indoor', courtCount: 3 } as const;
   await createTournament(await createUser(), { facility });
   await page.goto('/tournaments/new');
@@ -51,7 +56,10 @@ test('publishing makes a draft with every choice, on courts from the registry', 
   await page.getByRole('switch', { name: 'Approve each team' }).click();
   await advanceToStep(page, 4);
   await page.getByRole('textbox', { name: 'Search venues' }).fill('CITTA DI FORLI');
-  await page.getByRole('button', { name: /^Palestra Città di Forlì/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Palestra Città di Forlì/ })
+    .first()
+    .click();
   await page.getByRole('checkbox', { name: 'Court 2' }).click();
   await advanceToStep(page, 5);
   await page.getByRole('textbox', { name: 'Teams' }).fill('12');
@@ -81,13 +89,20 @@ test('publishing makes a draft with every choice, on courts from the registry', 
   });
 });
 
-test('a draft survives a lost response and a restart, and makes one tournament', async ({ page, user }) => {
+test('a draft survives a lost response and a restart, and makes one tournament', async ({
+  page,
+  user,
+}) => {
   await page.goto('/tournaments/new');
   await fillWizard(page, 'Riviera Summer Open');
-  await page.route(/\/tournaments\?requestId=/, async (route) => {
-    await route.fetch();
-    await route.abort('connectionreset');
-  }, { times: 1 });
+  await page.route(
+    /\/tournaments\?requestId=/,
+    async (route) => {
+      await route.fetch();
+      await route.abort('connectionreset');
+    },
+    { times: 1 },
+  );
   await pressButton(page, 'Publish');
   await expect(page.getByText('Not published yet')).toBeVisible();
   expect(await listOwnTournaments(user)).toHaveLength(1);

@@ -100,7 +100,10 @@ test('tournament actions', async ({ page, user }) => {
   await chooseMenuAction(page, 'Find a match');
   await page.getByRole('textbox', { name: 'Team, pool or court' }).fill('block');
   await captureScreen(page, 'dashboard/find-match');
-  await page.getByRole('dialog').getByRole('button', { name: /Finished/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Finished/ })
+    .click();
   await pressDialogButton(page, 'Correct result');
   await captureScreen(page, 'dashboard/correct');
 });
@@ -128,7 +131,10 @@ test('schedule generation', async ({ page, user }) => {
 test('dashboard of a finished tournament', async ({ page, user }) => {
   const format = { poolCount: 1, advancePerPool: 1 };
   const { tournament, matches } = await createTypedTournament(user, TEAM_NAMES.slice(0, 2), format);
-  const setScores = [{ home: 21, away: 17 }, { home: 21, away: 19 }];
+  const setScores = [
+    { home: 21, away: 17 },
+    { home: 21, away: 19 },
+  ];
   await decideResult(user, getMatchAt(matches, 0).id, { action: 'enter', setScores });
   await openDashboard(page, tournament.id);
   await captureScreen(page, 'dashboard/finished');

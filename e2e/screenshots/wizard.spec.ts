@@ -40,7 +40,10 @@ test('wizard basics, rules and teams', async ({ page }) => {
 });
 
 test('wizard venues', async ({ page, user }) => {
-  await createTournament(user, { isDraft: true, facility: { name: 'Marina Beach Arena', courtCount: 6 } });
+  await createTournament(user, {
+    isDraft: true,
+    facility: { name: 'Marina Beach Arena', courtCount: 6 },
+  });
   await createTournament(user, { isDraft: true, facility: { name: LONG_NAME, surface: 'indoor' } });
   await page.goto('/tournaments/new');
   await fillBasics(page, 'Riviera Summer Open');

@@ -107,7 +107,10 @@ export async function createMatchDay(organizer: TestUser, teamNames = TEAM_NAMES
   await scoreMatch(1, formatSets([18, 21], [21, 19], [12, 15]));
   for (const index of [2, 3]) {
     const { matchId, matchVersion } = await scoreMatch(index, formatSets([21, 14], [21, 18]));
-    await decideResult(organizer, matchId, { action: 'finalise', expectedMatchVersion: matchVersion });
+    await decideResult(organizer, matchId, {
+      action: 'finalise',
+      expectedMatchVersion: matchVersion,
+    });
   }
   await scoreMatch(4, `${formatSets([21, 17])}${'HA'.repeat(18)}HH`);
   await scoreMatch(6, `${'HA'.repeat(11)}AAA`);

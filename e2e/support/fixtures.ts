@@ -1,5 +1,6 @@
 import {
   test as base,
+  type Browser,
   type BrowserContext,
   type BrowserContextOptions,
   type Page,
@@ -66,3 +67,8 @@ export const test = base.extend<Fixtures>({
 
   page: ({ device }, use) => use(device.page),
 });
+
+/** A test device relays its socket through Playwright, which would add to every measurement. */
+export async function openDirectPage(browser: Browser, { context }: Device): Promise<Page> {
+  return browser.newPage({ storageState: await context.storageState() });
+}

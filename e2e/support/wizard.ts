@@ -29,7 +29,10 @@ export async function fillNewVenue(page: Page, name: string) {
   await page.getByRole('textbox', { name: 'Venue name' }).fill(name);
   await page.getByRole('textbox', { name: 'Address' }).fill('Lungomare Tintori 30');
   await page.getByRole('textbox', { name: 'City' }).fill('rimini');
-  await page.getByRole('button', { name: /^Rimini/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Rimini/ })
+    .first()
+    .click();
 }
 
 /** Takes a new draft to the last step, with the default rules and a new two-court venue. */

@@ -32,7 +32,15 @@ export function Sheet({ isVisible = true, ...props }: SheetProps) {
   return isVisible ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, preserveTitleCase, subtitle, hasChanges, onClose, footer, children }: SheetProps) {
+function OpenSheet({
+  title,
+  preserveTitleCase,
+  subtitle,
+  hasChanges,
+  onClose,
+  footer,
+  children,
+}: SheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasChanges ? () => setIsConfirmingClose(true) : onClose;
   const { isTablet } = useLayout();
@@ -73,7 +81,9 @@ function OpenSheet({ title, preserveTitleCase, subtitle, hasChanges, onClose, fo
           </Column>
         ) : null}
       </Appear>
-      {isConfirmingClose && <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />}
+      {isConfirmingClose && (
+        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
+      )}
     </Overlay>
   );
 }

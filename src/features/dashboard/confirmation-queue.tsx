@@ -55,5 +55,11 @@ function ConfirmationEntry({ match }: { match: Match }) {
 }
 
 const styles = StyleSheet.create({
-  result: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  result: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 190,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
 });

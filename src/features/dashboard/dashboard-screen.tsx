@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { Tournament } from '@/api';
@@ -9,7 +9,6 @@ import {
   QueryPlaceholder,
   Screen,
   Skeleton,
-  useGoBack,
 } from '@/components/ui';
 import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
@@ -73,14 +72,14 @@ export function DashboardScreen() {
 }
 
 function UnavailableState({ tournament }: { tournament: Tournament }) {
-  const goBack = useGoBack(`/tournaments/${tournament.id}`);
+  const router = useRouter();
   const reason = tournament.isOrganizer ? 'cancelled' : 'notOrganizer';
   return (
     <EmptyState
       icon={tournament.isOrganizer ? 'close-circle-outline' : 'lock-closed-outline'}
       title={translate(`dashboard.unavailable.${reason}Title`)}
       message={translate(`dashboard.unavailable.${reason}`)}
-      action={{ label: translate('dashboard.unavailable.viewTournament'), onPress: goBack }}
+      action={{ label: translate('dashboard.unavailable.viewTournament'), onPress: () => router.dismissTo(`/tournaments/${tournament.id}`) }}
     />
   );
 }

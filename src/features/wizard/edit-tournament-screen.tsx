@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import type { Tournament, TournamentInput } from '@/api';
@@ -45,6 +45,7 @@ export function EditTournamentScreen() {
 }
 
 function EditWizard({ tournament }: { tournament: Tournament }) {
+  const router = useRouter();
   const goBack = useGoBack(`/tournaments/${tournament.id}`);
   const update = useUpdateTournamentMutation(tournament.id);
   // The values follow the server's until the first edit, since the cached tournament may be stale.
@@ -64,7 +65,7 @@ function EditWizard({ tournament }: { tournament: Tournament }) {
   async function saveChanges(input: TournamentInput) {
     await update.mutateAsync(input);
     showToast(translate('wizard.saved'));
-    leaveScreen(goBack);
+    leaveScreen(() => router.dismissTo(`/tournaments/${tournament.id}`));
   }
 
   return (
@@ -77,13 +78,15 @@ function EditWizard({ tournament }: { tournament: Tournament }) {
         onSubmit={saveChanges}
         onLeave={() => (hasChanges ? setIsConfirmingLeave(true) : leaveScreen(goBack))}
       />
-      {isConfirmingLeave && <DiscardChangesDialog
- onDiscard={() => {
-          setIsConfirmingLeave(false);
-          leaveScreen(goBack);
-        }}
-        onCancel={() => setIsConfirmingLeave(false)}
-      />}
+      {isConfirmingLeave && (
+        <DiscardChangesDialog
+          onDiscard={() => {
+            setIsConfirmingLeave(false);
+            leaveScreen(goBack);
+          }}
+          onCancel={() => setIsConfirmingLeave(false)}
+        />
+      )}
     </>
   );
 }

@@ -38,11 +38,7 @@ interface DisciplineDefaults {
 }
 
 export const DISCIPLINE_DEFAULTS: Record<Discipline, DisciplineDefaults> = {
-  indoor6: { playersOnCourt: 6,
-    rules: INDOOR_RULES,
-    rosterMin: 6,
-    rosterMax: 14,
-  },
+  indoor6: { playersOnCourt: 6, rules: INDOOR_RULES, rosterMin: 6, rosterMax: 14 },
   beach2: { playersOnCourt: 2, rules: OUTDOOR_RULES, rosterMin: 2, rosterMax: 3 },
   beach3: { playersOnCourt: 3, rules: OUTDOOR_RULES, rosterMin: 3, rosterMax: 5 },
   beach4: { playersOnCourt: 4, rules: OUTDOOR_RULES, rosterMin: 4, rosterMax: 6 },

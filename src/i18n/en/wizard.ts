@@ -28,7 +28,7 @@ export const wizardStrings = {
   },
   missing: {
     name: 'Give the tournament a name',
-    dates: 'Choose the dates',
+    dates: 'Choose when it is played',
     courts: 'Pick at least one court',
   },
   basics: {

@@ -64,7 +64,10 @@ export function useResultForm(match: Match, snapshot: MatchSnapshot) {
   const sideProblem =
     sideOptions.length > 0 && !concedingSide ? translate('dashboard.result.chooseSide') : undefined;
   // The form shows an illegal set's problem beside that set.
-  const scoresProblem = scoresForm.invalidSetIndex === null ? scoresForm.problem : translate('dashboard.result.fixScore');
+  const scoresProblem =
+    scoresForm.invalidSetIndex === null
+      ? scoresForm.problem
+      : translate('dashboard.result.fixScore');
 
   return {
     result,

@@ -40,9 +40,7 @@ export function MatchRow({ match }: { match: Match }) {
           {formatVenueTime(match.scheduledAt)}
         </Text>
         <Column fill gap="none">
-          <Text>
-            {hasResult ? formatResult(match, snapshot) : getMatchName(match)}
-          </Text>
+          <Text>{hasResult ? formatResult(match, snapshot) : getMatchName(match)}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {joinDetails(
               day !== translate('common.today') && day,
@@ -51,17 +49,26 @@ export function MatchRow({ match }: { match: Match }) {
               !hasResult && match.scorer?.displayName,
             )}
           </Text>
-        {!isScheduled && <Text variant="captionStrong">{describeScore(snapshot)}</Text>}
+          {!isScheduled && <Text variant="captionStrong">{describeScore(snapshot)}</Text>}
         </Column>
         {!hasAssignButton && <Icon name="ellipsis-horizontal" color="textSecondary" />}
       </Touchable>
       {hasAssignButton && (
-        <Row gap="none" style={styles.buttons}><Button
-          label={translate('dashboard.actions.assignScorer')}
-          variant="text"
-          
-          onPress={() => openDialog({ type: 'scorer', matchId: match.id })}
-        /><IconButton icon="ellipsis-horizontal" variant="plain" color="textSecondary" label={translate('dashboard.matches.actionsFor', { match: getMatchName(match) })} onPress={openMenu} /></Row>
+        <Row gap="none" style={styles.buttons}>
+          <Button
+            label={translate('dashboard.actions.assignScorer')}
+            variant="text"
+
+            onPress={() => openDialog({ type: 'scorer', matchId: match.id })}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="plain"
+            color="textSecondary"
+            label={translate('dashboard.matches.actionsFor', { match: getMatchName(match) })}
+            onPress={openMenu}
+          />
+        </Row>
       )}
     </Row>
   );

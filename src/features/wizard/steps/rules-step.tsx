@@ -37,7 +37,9 @@ export function RulesStep({ values, errors, saved, onChange }: StepProps) {
       <StepHeading
         title={translate('wizard.rules.title')}
         intro={translate(
-          saved ? 'wizard.rules.editIntro' : `wizard.rules.intro.${getUsualSurface(values.discipline)}`,
+          saved
+            ? 'wizard.rules.editIntro'
+            : `wizard.rules.intro.${getUsualSurface(values.discipline)}`,
         )}
         lockReason={lockReason}
       />
