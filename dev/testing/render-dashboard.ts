@@ -9,8 +9,16 @@ import { buildSchedule } from './schedule-builders';
 
 export const SCHEDULE_PATH = '/tournaments/{tournamentId}/schedule';
 export const DECISION_PATH = '/matches/{matchId}/decision';
-export const ORGANIZER: ScorerCandidate = { id: 'user-1', displayName: 'Giulia Rossi', isOrganizer: true };
-export const SCORER: ScorerCandidate = { id: 'user-2', displayName: 'Sara Bellini', isOrganizer: false };
+export const ORGANIZER: ScorerCandidate = {
+  id: 'user-1',
+  displayName: 'Giulia Rossi',
+  isOrganizer: true,
+};
+export const SCORER: ScorerCandidate = {
+  id: 'user-2',
+  displayName: 'Sara Bellini',
+  isOrganizer: false,
+};
 
 export const buildLiveMatch = (overrides: Parameters<typeof buildMatch>[0] = {}) =>
   buildMatch({
@@ -19,7 +27,10 @@ export const buildLiveMatch = (overrides: Parameters<typeof buildMatch>[0] = {})
     ...overrides,
   });
 
-export function renderDashboard(matches: Match[], overrides: Parameters<typeof buildTournament>[0] = {}) {
+export function renderDashboard(
+  matches: Match[],
+  overrides: Parameters<typeof buildTournament>[0] = {},
+) {
   const tournament = buildTournament({ isOrganizer: true, status: 'running', ...overrides });
   const dispute = { matchId: 'match-1', reason: 'Set 2 ended 21–19.' };
   const api = createFakeApi()
@@ -35,4 +46,3 @@ export async function chooseMatchAction(action: string) {
   await pressControl(/^Reef Sharks v Net Gains, (Scheduled|Live, 4–3)$/);
   await pressControl(action);
 }
-

@@ -3,7 +3,15 @@ import moment from 'moment';
 
 import { buildEndedMatch, buildErrorResponse, buildMatch, buildSnapshot } from '@dev/testing';
 import { pressControl } from '@dev/testing/interactions';
-import { buildLiveMatch, chooseMatchAction, DECISION_PATH, ORGANIZER, renderDashboard, SCHEDULE_PATH, SCORER } from '@dev/testing/render-dashboard';
+import {
+  buildLiveMatch,
+  chooseMatchAction,
+  DECISION_PATH,
+  ORGANIZER,
+  renderDashboard,
+  SCHEDULE_PATH,
+  SCORER,
+} from '@dev/testing/render-dashboard';
 import { buildBracketMatch } from '@dev/testing/schedule-builders';
 
 const SCORER_PATH = '/matches/{matchId}/scorer';
@@ -34,7 +42,10 @@ describe('a court tile', () => {
 
     act(() => {
       socket.accept();
-      socket.deliver({ type: 'point', snapshot: buildSnapshot({ status: 'live', matchVersion: 2, setScores }) });
+      socket.deliver({
+        type: 'point',
+        snapshot: buildSnapshot({ status: 'live', matchVersion: 2, setScores }),
+      });
     });
 
     expect(await tile.findByRole('button', { name: /Live, 5–3$/ })).toBeOnTheScreen();
@@ -83,7 +94,10 @@ test('Finalise carries the version of the score on screen', async () => {
   await pressControl('Finalise Reef Sharks v Net Gains');
 
   await screen.findByText('Result is final');
-  expect(api.getRequests('POST', DECISION_PATH)[0]?.body).toEqual({ action: 'finalise', expectedMatchVersion: 4 });
+  expect(api.getRequests('POST', DECISION_PATH)[0]?.body).toEqual({
+    action: 'finalise',
+    expectedMatchVersion: 4,
+  });
 });
 
 test('replacing a scorer whose device is bound asks for confirmation', async () => {
@@ -97,7 +111,10 @@ test('replacing a scorer whose device is bound asks for confirmation', async () 
   await pressControl('Hand over');
 
   await screen.findByText('Giulia Rossi scores this match');
-  expect(api.getRequests('PUT', SCORER_PATH)[1]?.body).toEqual({ scorerId: 'user-1', confirmHandOver: true });
+  expect(api.getRequests('PUT', SCORER_PATH)[1]?.body).toEqual({
+    scorerId: 'user-1',
+    confirmHandOver: true,
+  });
 });
 
 test('an earlier shift sends negative minutes', async () => {
@@ -111,7 +128,9 @@ test('an earlier shift sends negative minutes', async () => {
   await pressControl('30 min', 'checkbox');
   await pressControl('Shift matches');
 
-  await waitFor(() => expect(api.getRequests('POST', shiftPath)[0]?.body).toEqual({ minutes: -30 }));
+  await waitFor(() =>
+    expect(api.getRequests('POST', shiftPath)[0]?.body).toEqual({ minutes: -30 }),
+  );
 });
 
 test('the schedule cannot be discarded once a match has started', async () => {

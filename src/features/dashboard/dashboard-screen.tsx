@@ -79,7 +79,10 @@ function UnavailableState({ tournament }: { tournament: Tournament }) {
       icon={tournament.isOrganizer ? 'close-circle-outline' : 'lock-closed-outline'}
       title={translate(`dashboard.unavailable.${reason}Title`)}
       message={translate(`dashboard.unavailable.${reason}`)}
-      action={{ label: translate('dashboard.unavailable.viewTournament'), onPress: () => router.dismissTo(`/tournaments/${tournament.id}`) }}
+      action={{
+        label: translate('dashboard.unavailable.viewTournament'),
+        onPress: () => router.dismissTo(`/tournaments/${tournament.id}`),
+      }}
     />
   );
 }

@@ -21,7 +21,10 @@ test('Save sends the change and every other setting as it was', async () => {
   await pressControl('Save');
 
   await screen.findByText('Changes saved');
-  expect(api.getRequests('PUT', PATH)[0]?.body).toEqual({ ...tournament.settings, name: 'Autumn Open' });
+  expect(api.getRequests('PUT', PATH)[0]?.body).toEqual({
+    ...tournament.settings,
+    name: 'Autumn Open',
+  });
 });
 
 test('a failed save keeps the change', async () => {

@@ -60,7 +60,9 @@ test('Next is disabled and says what the empty first step needs', async () => {
 test('the time zone defaults to the device’s', async () => {
   await renderScreen(NewTournamentScreen);
 
-  expect(await screen.findByRole('button', { name: 'Venue time zone, New York' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Venue time zone, New York' }),
+  ).toBeOnTheScreen();
 });
 
 test('a one-set match has no deciding set', async () => {
@@ -86,7 +88,10 @@ test('the system’s back action returns to the previous step', async () => {
 test('another user does not see the draft', async () => {
   const storage = await storeDraft(5);
 
-  await renderScreen(NewTournamentScreen, { account: buildAccount({ id: 'user-2' }), adapters: { storage } });
+  await renderScreen(NewTournamentScreen, {
+    account: buildAccount({ id: 'user-2' }),
+    adapters: { storage },
+  });
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('');
 });

@@ -17,15 +17,39 @@ describe('findErrors', () => {
 
   test.each<[string, Partial<WizardValues>, Record<string, string>]>([
     ['a name of 61 characters', { name: '🏐'.repeat(61) }, { name: 'Use at most 60 characters' }],
-    ['32 days', { dates: { startDate: '2130-07-01', endDate: '2130-08-01' } }, { endDate: 'A tournament can last 31 days at most' }],
-    ['dates that have passed', { dates: { startDate: '2020-07-01', endDate: '2020-07-01' } }, { endDate: 'These dates have passed' }],
+    [
+      '32 days',
+      { dates: { startDate: '2130-07-01', endDate: '2130-08-01' } },
+      { endDate: 'A tournament can last 31 days at most' },
+    ],
+    [
+      'dates that have passed',
+      { dates: { startDate: '2020-07-01', endDate: '2020-07-01' } },
+      { endDate: 'These dates have passed' },
+    ],
     ['rosterMax below rosterMin', { rosterMin: 4 }, { rosterMax: 'Enter 4 to 30 players' }],
-    ['more women than players on court', { minWomenOnCourt: 3 }, { minWomenOnCourt: 'Enter 0 to 2' }],
+    [
+      'more women than players on court',
+      { minWomenOnCourt: 3 },
+      { minWomenOnCourt: 'Enter 0 to 2' },
+    ],
     ['an empty capacity', { capacity: null }, { capacity: 'Enter 2 to 128 teams' }],
     ['a pool of one team', { poolCount: 5 }, { poolCount: 'Enter 1 to 4 for 8 teams' }],
-    ['a pool of 17 teams', { capacity: 17, poolCount: 1 }, { poolCount: 'Enter 2 to 8 for 17 teams' }],
-    ['more qualifiers than the smallest pool has teams', { capacity: 7, advancePerPool: 4 }, { advancePerPool: 'Enter 1 to 3 teams' }],
-    ['more than 64 qualifiers', { capacity: 128, poolCount: 32, advancePerPool: 3 }, { advancePerPool: 'Enter 1 to 2 teams' }],
+    [
+      'a pool of 17 teams',
+      { capacity: 17, poolCount: 1 },
+      { poolCount: 'Enter 2 to 8 for 17 teams' },
+    ],
+    [
+      'more qualifiers than the smallest pool has teams',
+      { capacity: 7, advancePerPool: 4 },
+      { advancePerPool: 'Enter 1 to 3 teams' },
+    ],
+    [
+      'more than 64 qualifiers',
+      { capacity: 128, poolCount: 32, advancePerPool: 3 },
+      { advancePerPool: 'Enter 1 to 2 teams' },
+    ],
   ])('refuses %s', (_description, overrides, expected) => {
     expect(findErrors(buildValues(overrides))).toEqual(expected);
   });

@@ -72,7 +72,9 @@ test('a setting that the server refuses is marked and blocks Generate', async ()
 
 test('teams that await approval are pointed out', async () => {
   const enrolments = [buildEnrolment({ status: 'pending' })];
-  await renderGenerator(createApi().on('GET', '/tournaments/{tournamentId}/enrolments', enrolments));
+  await renderGenerator(
+    createApi().on('GET', '/tournaments/{tournamentId}/enrolments', enrolments),
+  );
 
   expect(await screen.findByText(/^1 team is still waiting for approval/)).toBeOnTheScreen();
 });
