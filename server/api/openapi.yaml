@@ -1662,7 +1662,8 @@ components:
     TeamCheck:
       type: object
       description: >-
-        count is the players selected, the women selected, or the players who fail the check.
+        count is the players selected, the women selected up to the quota, or the players who fail
+        the check.
       required: [rule, isMet, count]
       properties:
         rule: { $ref: '#/components/schemas/TeamCheckRule' }

@@ -96,6 +96,14 @@ func TestGenderOtherDoesNotCountTowardTheQuota(t *testing.T) {
 	assert.Equal(t, []api.TeamCheck{{Rule: api.TeamCheckRuleWomenQuota, Count: 1}}, listFailedChecks(actual))
 }
 
+func TestWomenAreCountedOnlyUpToTheQuota(t *testing.T) {
+	t.Parallel()
+
+	team := createEnrolledPair(t, setWomenQuota(1))
+
+	assert.Contains(t, team.enrolment.Eligibility.TeamChecks, api.TeamCheck{Rule: api.TeamCheckRuleWomenQuota, IsMet: true, Count: 1})
+}
+
 func TestTeamMustHaveTheTournamentsDiscipline(t *testing.T) {
 	t.Parallel()
 	captain := apptest.Start(t).CreateUser("Giulia")

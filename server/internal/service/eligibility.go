@@ -79,7 +79,9 @@ func checkLineUp(tournament database.Tournament, selection lineUp) api.Eligibili
 		checks = append(checks, api.TeamCheck{Rule: api.TeamCheckRuleAge, IsMet: failureCount == 0, Count: failureCount})
 	}
 	if tournament.MinWomenOnCourt > 0 {
-		checks = append(checks, api.TeamCheck{Rule: api.TeamCheckRuleWomenQuota, IsMet: result.IsWomenQuotaMet, Count: result.WomenCount})
+		// A count past the quota would say more about the players' genders than the rule needs.
+		womenCount := min(result.WomenCount, tournament.MinWomenOnCourt)
+		checks = append(checks, api.TeamCheck{Rule: api.TeamCheckRuleWomenQuota, IsMet: result.IsWomenQuotaMet, Count: womenCount})
 	}
 	sharedPlayerCount := result.CountFailures(rules.PlayerFailureInOtherTeam)
 	checks = append(checks,

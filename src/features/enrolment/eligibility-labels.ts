@@ -80,3 +80,21 @@ export function describeCheck(
       return isMet ? null : { title: translate('enrolment.checks.discipline') };
   }
 }
+
+/** Names the first thing to fix, since a long roster pushes the checks off the screen. */
+export function describeNextStep(eligibility: Eligibility, settings: TournamentInput): string {
+  const failedPlayerCount = new Set(eligibility.playerFailures.map(({ memberId }) => memberId))
+    .size;
+  if (failedPlayerCount > 0)
+    return translate('enrolment.nextStep.fixPlayers', { count: failedPlayerCount });
+  const check = eligibility.teamChecks.find(({ isMet }) => !isMet);
+  if (check?.rule === 'women_quota') {
+    return translate('enrolment.nextStep.selectWomen', {
+      count: settings.minWomenOnCourt - check.count,
+    });
+  }
+  if (check?.rule !== 'roster_size') return translate('enrolment.nextStep.fixChecks');
+  return check.count < settings.rosterMin
+    ? translate('enrolment.nextStep.selectMore', { count: settings.rosterMin - check.count })
+    : translate('enrolment.nextStep.selectFewer', { count: check.count - settings.rosterMax });
+}

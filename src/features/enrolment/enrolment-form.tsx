@@ -15,6 +15,7 @@ import { translate } from '@/i18n';
 import { useEligibilityQuery, useSaveEnrolmentMutation } from '@/queries/enrolments';
 import { radii } from '@/theme';
 
+import { describeNextStep } from './eligibility-labels';
 import { EnrolmentNotice } from './enrolment-notice';
 import { PlayerList } from './player-list';
 import { TeamChecks } from './team-checks';
@@ -55,7 +56,7 @@ export function EnrolmentForm({
 
   function getDisabledReason(): string | undefined {
     if (!enrolment && tournament.openSpots === 0) return translate('errors.codes.tournament_full');
-    if (eligibility?.isEligible === false) return translate('enrolment.fixChecks');
+    if (eligibility?.isEligible === false) return describeNextStep(eligibility, settings);
     if (enrolment && !selection.isChanged) return translate('enrolment.noChanges');
     if (!eligibility && eligibilityQuery.isError) return translate('enrolment.checkFailed');
     return undefined;

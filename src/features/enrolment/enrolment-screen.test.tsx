@@ -88,6 +88,21 @@ test('Submit is disabled until a changed selection has been checked', async () =
   expect(await screen.findByLabelText('Team size · 2 to 3 players · failed')).toBeOnTheScreen();
 });
 
+test.each([
+  ['roster_size', 1, 'Select 1 more player.'],
+  ['roster_size', 5, 'Untick 2 players.'],
+  ['women_quota', 0, 'Select 2 more women.'],
+] as const)('a failed %s check with a count of %d says “%s”', async (rule, count, expected) => {
+  const tournament = buildTournament({ settings: { minWomenOnCourt: 2 } });
+
+  await renderEnrolment({
+    tournament,
+    eligibility: buildEligibility([{ rule, isMet: false, count }]),
+  });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('a guest is asked only for the detail that a rule needs', async () => {
   await renderEnrolment({
     tournament: U18_TOURNAMENT,

@@ -1,17 +1,14 @@
 import { useRouter } from 'expo-router';
 
-import { EmptyState, FloatingButton, QueryContent, Screen, Skeleton } from '@/components/ui';
+import { EmptyState, FloatingButton, QueryContent, Screen } from '@/components/ui';
 import { CourtIllustration } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useTeamListQuery } from '@/queries/teams';
 import { useRefetchOnReturn } from '@/queries/use-refetch-on-return';
-import { radii } from '@/theme';
 
-import { TeamCard } from './team-card';
+import { TeamCard, TeamCardSkeleton } from './team-card';
 
-const SKELETON = [0, 1, 2].map((index) => (
-  <Skeleton key={index} height={136} radius={radii.card} />
-));
+const SKELETON = [0, 1, 2].map((index) => <TeamCardSkeleton key={index} />);
 
 export function MyTeamsScreen() {
   const router = useRouter();

@@ -1,8 +1,8 @@
 import type { Team } from '@/api';
-import { Avatar, Card, Column, Icon, Row, Tag, Text } from '@/components/ui';
+import { Avatar, Card, Column, Icon, Row, Skeleton, Tag, Text } from '@/components/ui';
 import { TeamCrest } from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
-import { useLayout } from '@/theme';
+import { radii, useLayout } from '@/theme';
 
 export function TeamCard({ team, onPress }: { team: Team; onPress: () => void }) {
   const maxAvatarCount = useLayout().isCompact ? 3 : 5;
@@ -35,6 +35,25 @@ export function TeamCard({ team, onPress }: { team: Team; onPress: () => void })
           )}
         </Row>
         {team.isCaptain && <Tag tone="accent" label={translate('labels.captain')} />}
+      </Row>
+    </Card>
+  );
+}
+
+export function TeamCardSkeleton() {
+  return (
+    <Card>
+      <Row gap="lg">
+        <Skeleton width={56} height={56} radius={radii.control} />
+        <Column fill gap="sm">
+          <Skeleton width="60%" height={20} />
+          <Skeleton width="40%" height={12} />
+        </Column>
+      </Row>
+      <Row gap="xs">
+        {[0, 1, 2].map((index) => (
+          <Skeleton key={index} width={32} height={32} radius={radii.pill} />
+        ))}
       </Row>
     </Card>
   );

@@ -13,7 +13,16 @@ export const enrolmentStrings = {
   addGuestDetailsLabel: 'Add details of %{name}',
   submit: 'Submit',
   savePlayers: 'Save players',
-  fixChecks: 'Every check must pass first.',
+  nextStep: {
+    fixPlayers: {
+      one: '1 selected player can’t play yet.',
+      other: '%{count} selected players can’t play yet.',
+    },
+    selectMore: { one: 'Select 1 more player.', other: 'Select %{count} more players.' },
+    selectFewer: { one: 'Untick 1 player.', other: 'Untick %{count} players.' },
+    selectWomen: { one: 'Select 1 more woman.', other: 'Select %{count} more women.' },
+    fixChecks: 'Every check must pass first.',
+  },
   noChanges: 'Tick or untick a player to change the line-up.',
   checkFailed: 'We couldn’t check your line-up.',
   approvalNote: 'The organizer approves each team, so your spot is confirmed once they say yes.',

@@ -11,7 +11,7 @@ export const teamsStrings = {
     newTitle: 'New team',
     editTitle: 'Edit team',
     name: 'Team name',
-    namePlaceholder: 'Block Party',
+    namePlaceholder: 'For example, Block Party',
     discipline: 'Discipline',
     disciplineLocked: 'The discipline can’t change while the team is in a tournament',
     create: 'Create team',
