@@ -40,12 +40,15 @@ func NewMatchSpectator(client Client, matchID uuid.UUID) *Spectator {
 	return &Spectator{client: client, room: socketclient.FormatMatchRoom(matchID), fetchSnapshots: fetchSnapshots}
 }
 
-// NewTournamentSpectator returns a phone on a tournament's screen, which loads the tournament and its schedule.
+// NewTournamentSpectator returns a phone on a tournament's screen, which refetches the tournament, its teams,
+// its schedule and My games.
 func NewTournamentSpectator(client Client, tournamentID uuid.UUID) *Spectator {
 	path := "/tournaments/" + tournamentID.String()
 	fetchSnapshots := func(ctx context.Context) ([]api.MatchSnapshot, error) {
-		if err := client.SendJSON(ctx, http.MethodGet, path, nil, nil); err != nil {
-			return nil, err
+		for _, otherPath := range []string{path, path + "/enrolments", "/me/games"} {
+			if err := client.SendJSON(ctx, http.MethodGet, otherPath, nil, nil); err != nil {
+				return nil, err
+			}
 		}
 		var schedule struct {
 			Matches []struct{ Snapshot api.MatchSnapshot }

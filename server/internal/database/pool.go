@@ -6,6 +6,7 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
@@ -21,6 +22,10 @@ func OpenPool(ctx context.Context, databaseURL string, poolSize int) (*pgxpool.P
 	settings.MaxConns = int32(poolSize)
 	// Every query is short, so compiling one costs more than it saves.
 	settings.ConnConfig.RuntimeParams["jit"] = "off"
+	settings.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		registerUUIDCodec(connection.TypeMap())
+		return nil
+	}
 
 	pool, err := pgxpool.NewWithConfig(ctx, settings)
 	if err != nil {

@@ -44,13 +44,16 @@ func NewRouter(appService *service.Service, socketServer SocketServer, settings 
 	registerInvitePages(router.With(limitDuration), appService, settings)
 
 	limitRequests := limitUserRequests(settings.UserRequestsPerSecond)
-	router.With(requireSession(appService), limitRequests).Get(socketPath, serveSocket(socketServer))
+	limitReads := limitConcurrentReads(max(1, settings.DatabasePoolSize/2))
+	router.With(limitReads, requireSession(appService), limitRequests).Get(socketPath, serveSocket(socketServer))
 
 	// A group's middleware runs after routing, so it knows which operation was requested.
 	router.Group(func(operations chi.Router) {
 		operations.Use(
 			limitDuration,
-			middleware.Compress(compressionLevel, "application/json"),
+			// Reads queue first, because each request past compressResponse holds a megabyte of gzip state.
+			limitReads,
+			compressResponse(document),
 			authenticateOperation(appService, document),
 			limitRequests,
 			limitFailedInviteLookups(writeError),
@@ -70,6 +73,13 @@ func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
 		return middleware.ClientIPFromRemoteAddr
 	}
 	return middleware.ClientIPFromXFF(trustedProxies...)
+}
+
+// compressResponse skips the answer to a point, where gzip would take a tenth of the time to save 200 bytes.
+func compressResponse(document *openapi3.T) func(http.Handler) http.Handler {
+	return middleware.Maybe(middleware.Compress(compressionLevel, "application/json"), func(r *http.Request) bool {
+		return findRoute(document, r).Operation.OperationID != "appendEvents"
+	})
 }
 
 // limitDuration cancels an operation's queries after operationTimeout.

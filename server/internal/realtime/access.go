@@ -13,7 +13,11 @@ import (
 	"sideout/internal/service"
 )
 
-const authorisationTimeout = 10 * time.Second
+const (
+	authorisationTimeout = 10 * time.Second
+	// maxConcurrentAuthorisations keeps a burst of joins from taking the database connections that points need.
+	maxConcurrentAuthorisations = 4
+)
 
 func (h *Hub) joinRoom(client *connection, target room) {
 	roomName := new(target.String())
@@ -42,6 +46,10 @@ func (h *Hub) joinRoom(client *connection, target room) {
 func (h *Hub) authoriseRoom(userID uuid.UUID, target room) (tournamentID uuid.UUID, err error) {
 	ctx, cancel := context.WithTimeout(h.backgroundContext, authorisationTimeout)
 	defer cancel()
+	if err := h.authorisationSlots.Acquire(ctx, 1); err != nil {
+		return uuid.Nil, err
+	}
+	defer h.authorisationSlots.Release(1)
 	if target.kind == roomKindMatch {
 		return h.authoriser.AuthoriseMatchRoom(ctx, userID, target.id)
 	}

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
+	"golang.org/x/sync/semaphore"
 
 	"sideout/api"
 )
@@ -22,9 +23,10 @@ type Authoriser interface {
 
 // Hub implements service.Broadcaster. None of those methods blocks.
 type Hub struct {
-	registry   *registry
-	relay      *relay
-	authoriser Authoriser
+	registry           *registry
+	relay              *relay
+	authoriser         Authoriser
+	authorisationSlots *semaphore.Weighted
 
 	backgroundContext context.Context
 	stopBackground    context.CancelFunc
@@ -34,7 +36,11 @@ type Hub struct {
 
 // NewHub returns a hub that exchanges events with every hub on the same Redis channel.
 func NewHub(redisClient *redis.Client, channel string) *Hub {
-	hub := &Hub{registry: newRegistry(), revalidations: newRevalidationQueue()}
+	hub := &Hub{
+		registry:           newRegistry(),
+		authorisationSlots: semaphore.NewWeighted(maxConcurrentAuthorisations),
+		revalidations:      newRevalidationQueue(),
+	}
 	hub.backgroundContext, hub.stopBackground = context.WithCancel(context.Background())
 	hub.relay = newRelay(redisClient, channel, hub.applyEvent)
 	return hub
