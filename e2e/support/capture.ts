@@ -10,6 +10,7 @@ import {
   TABLET_LANDSCAPE_VIEWPORT,
   TABLET_PORTRAIT_VIEWPORT,
 } from './environment';
+import { runWithLargeText } from './large-text';
 
 const VIEWPORTS = {
   phone: PHONE_VIEWPORT,
@@ -69,19 +70,20 @@ async function takeStableScreenshot(page: Page, filePath: string) {
 }
 
 /**
- * Writes the current state to `screenshots/<name>.<viewport>.png` at each size, and reports
- * missing roles and labels, low contrast and small targets. `name` is `<feature>/<state>`.
+ * Writes the current state to `screenshots/<name>.<variant>.png` at each size and with large text,
+ * and reports missing roles and labels, low contrast and small targets. `name` is
+ * `<feature>/<state>`.
  */
 export async function captureScreen(page: Page, name: string) {
+  const getFilePath = (variant: string) =>
+    path.join(ROOT_DIRECTORY, `screenshots/${name}.${variant}.png`);
   const originalViewport = page.viewportSize() ?? PHONE_VIEWPORT;
   for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     await page.setViewportSize(viewport);
-    await takeStableScreenshot(
-      page,
-      path.join(ROOT_DIRECTORY, `screenshots/${name}.${viewportName}.png`),
-    );
+    await takeStableScreenshot(page, getFilePath(viewportName));
   }
   await page.setViewportSize(originalViewport);
+  await runWithLargeText(page, () => takeStableScreenshot(page, getFilePath('large-text')));
   const violations = [...(await findAxeViolations(page)), ...(await findSmallTargets(page))];
   expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
