@@ -59,3 +59,19 @@ test('drops data that the user no longer has access to', async () => {
 
   expect(restoredClient.getQueryData(['teams'])).toBeUndefined();
 });
+
+test('does not write when only data that is kept off disk changes', async () => {
+  const queryClient = createClient();
+  queryClient.setQueryDefaults(['snapshots'], { meta: { isPersisted: false } });
+  const storage = createMemoryStorage();
+  const setItem = jest.spyOn(storage, 'setItem');
+  const cache = persistQueryCache(queryClient, storage, 'user-1');
+  await cache.restored;
+
+  queryClient.setQueryData(['snapshots'], '21–17');
+  queryClient.setQueryData(['teams'], 'Reef Sharks');
+  await waitFor(() => expect(setItem).toHaveBeenCalled());
+  cache.stop();
+
+  expect(setItem.mock.calls[0]?.[1]).toContain('Reef Sharks');
+});

@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { Query, QueryCacheNotifyEvent, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 
 import { ApiError } from '@/api';
 import type { KeyValueStorage } from '@/device';
@@ -16,6 +20,11 @@ const CACHE_VERSION = '1';
 function shouldPersistQuery({ state, meta }: Query): boolean {
   const isGone = state.error instanceof ApiError && state.error.status === 404;
   return state.data !== undefined && !isGone && meta?.isPersisted !== false;
+}
+
+/** The library's own subscription saves on any change, which would rewrite the cache on every point. */
+function isPersistedChange({ type, query }: QueryCacheNotifyEvent): boolean {
+  return (type === 'updated' || type === 'removed') && query.meta?.isPersisted !== false;
 }
 
 /** Keeps the most recently updated queries that fit. A failed refetch keeps its last data. */
@@ -56,13 +65,24 @@ export function persistQueryCache(
     },
   });
 
-  const [unsubscribe, restored] = persistQueryClient({
+  const options = {
     queryClient,
     persister,
     maxAge: CACHE_LIFETIME_MS,
     buster: CACHE_VERSION,
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  });
+  };
+
+  let unsubscribe = () => {};
+
+  function saveOnChange() {
+    if (isStopped) return;
+    unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+      if (isPersistedChange(event)) persistQueryClientSave(options).catch(console.warn);
+    });
+  }
+
+  const restored = persistQueryClientRestore(options).catch(console.warn).then(saveOnChange);
 
   function stop() {
     isStopped = true;
@@ -74,5 +94,5 @@ export function persistQueryCache(
     await persister.removeClient();
   }
 
-  return { restored: restored.catch(console.warn), stop, discard };
+  return { restored, stop, discard };
 }

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { Court, Match } from '@/api';
-import { Card, Row, Tag, Text, useNow } from '@/components/ui';
+import { Card, Row, Tag, Text } from '@/components/ui';
 import { formatDuration, translate } from '@/i18n';
 import { colors, spacing } from '@/theme';
 
-import { CLOCK_INTERVAL_MS, computeDelayMs } from './court-state';
+import { computeDelayMs } from './court-state';
 import { LiveMatch, NextMatchLine } from './live-match';
 import { WaitingMatch } from './waiting-match';
 
@@ -20,10 +20,10 @@ interface CourtTileProps {
   /** More than one when a match was started before the court's previous one ended. */
   liveMatches: Match[];
   nextMatch: Match | undefined;
+  now: number;
 }
 
-export function CourtTile({ court, liveMatches, nextMatch }: CourtTileProps) {
-  const now = useNow(CLOCK_INTERVAL_MS);
+export function CourtTile({ court, liveMatches, nextMatch, now }: CourtTileProps) {
   const delayMs = nextMatch ? computeDelayMs(nextMatch, now) : 0;
   const isLive = liveMatches.length > 0;
   const waitingStatus = delayMs > 0 ? 'delayed' : 'idle';

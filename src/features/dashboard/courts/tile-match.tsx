@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Match } from '@/api';
@@ -9,6 +9,9 @@ import { useMatchSnapshot } from '@/queries/snapshots';
 import { spacing } from '@/theme';
 
 import { useDashboard } from '../dashboard-context';
+
+/** The caption changes with every tick of the clock; the rows follow the snapshot by themselves. */
+const MemoizedScoreRows = memo(TeamScoreRows);
 
 /** A caption above the two teams. Tapping it opens the match's actions. */
 export function TileMatch({ match, caption }: { match: Match; caption: ReactNode }) {
@@ -27,7 +30,7 @@ export function TileMatch({ match, caption }: { match: Match; caption: ReactNode
         </Text>
         <Icon name="ellipsis-horizontal" color="textSecondary" />
       </Row>
-      <TeamScoreRows match={match} />
+      <MemoizedScoreRows match={match} />
     </Touchable>
   );
 }
