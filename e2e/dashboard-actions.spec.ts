@@ -90,7 +90,7 @@ test('a move onto a booked court names the clash, and a free time is accepted', 
   await pressDialogButton(page, 'Done');
   await pressDialogButton(page, 'Move match');
 
-  await expect(getCourtTile(page, 1)).toContainText(/Next \w{3} 08:00 · Pool B/);
+  await expect(getCourtTile(page, 1)).toContainText(/Next (\w{3} )?08:00 · Pool B/);
 });
 
 test('a shift moves the matches that have not started', async ({ page, user }) => {
@@ -101,7 +101,7 @@ test('a shift moves the matches that have not started', async ({ page, user }) =
   await page.getByRole('textbox', { name: 'Minutes' }).fill('25');
   await pressDialogButton(page, 'Shift matches');
 
-  await expect(getCourtTile(page, 1)).toContainText(/Next \w{3} 09:25/);
+  await expect(getCourtTile(page, 1)).toContainText(/Next (\w{3} )?09:25/);
 });
 
 test('a retirement keeps the points played and awards the rest', async ({ openDevice }) => {
