@@ -55,6 +55,7 @@ export function GuestSheet({
     <Sheet
       title={translate(guest ? 'teams.guest.edit' : 'teams.guest.add')}
       subtitle={translate('teams.guest.addHint')}
+      hasChanges={formState.isDirty}
       onClose={onClose}
       footer={
         <>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { MatchRules, SetScore, Side } from '@/api';
 import { translate } from '@/i18n';
 import { findResultError } from '@/scoring/rules/result-validation';
-import { getRequiredSetCount } from '@/scoring/rules/sets';
+import { getRequiredSetCount, SIDES } from '@/scoring/rules/sets';
 
 type SetScoreDraft = Record<Side, number | null>;
 
@@ -23,9 +23,10 @@ function takeFilledSets(drafts: SetScoreDraft[]): SetScore[] {
 
 /** Holds a typed result. `setScores` is null until it is a legal finished match under `rules`. */
 export function useSetScoresForm(rules: MatchRules, initialScores: readonly SetScore[] = []) {
-  const [drafts, setDrafts] = useState<SetScoreDraft[]>(() =>
+  const [initialDrafts] = useState<SetScoreDraft[]>(() =>
     Array.from({ length: rules.bestOf }, (_, index) => initialScores[index] ?? EMPTY_SET),
   );
+  const [drafts, setDrafts] = useState(initialDrafts);
   const filledSets = takeFilledSets(drafts);
   const error = findResultError(rules, filledSets);
 
@@ -46,6 +47,9 @@ export function useSetScoresForm(rules: MatchRules, initialScores: readonly SetS
 
   return {
     filledSets,
+    isDirty: drafts.some((draft, index) =>
+      SIDES.some((side) => draft[side] !== initialDrafts[index]?.[side]),
+    ),
     visibleSets: drafts.slice(0, isFinished ? playedSetCount : openSetCount),
     setScores: isFinished ? filledSets.slice(0, playedSetCount) : null,
     /** The set whose typed score is illegal. A set that is still empty is not an error. */

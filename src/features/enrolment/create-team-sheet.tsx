@@ -28,6 +28,7 @@ export function CreateTeamSheet({ settings, onCreated, onClose }: CreateTeamShee
         translate(`labels.discipline.${settings.discipline}`),
         translate('enrolment.forTournament', { name: settings.name }),
       )}
+      hasChanges={teamForm.form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -31,6 +31,7 @@ export function FinalScoreSheet({ match, initialScores, onClose }: FinalScoreShe
   const decideResult = useDecideResultMutation(match);
   const action = ACTIONS[match.snapshot.status];
   const { setScores } = scoresForm;
+  const { isDirty: hasReason, errors } = formState;
 
   const saveScore = handleSubmit(({ reason }) => {
     if (!setScores) return;
@@ -50,10 +51,11 @@ export function FinalScoreSheet({ match, initialScores, onClose }: FinalScoreShe
     <Sheet
       title={translate('results.finalScore.title')}
       subtitle={translate('results.finalScore.subtitle')}
+      hasChanges={scoresForm.isDirty || hasReason}
       onClose={onClose}
       footer={
         <>
-          <FieldMessage error={formState.errors.root?.message} />
+          <FieldMessage error={errors.root?.message} />
           <Button
             label={translate('results.finalScore.save')}
             disabled={!setScores}

@@ -96,6 +96,29 @@ test('resolves with a changed score', async () => {
   await waitFor(() => expect(getDecisions()).toEqual([{ action: 'resolve', setScores }]));
 });
 
+test.each([
+  ['a changed score', 'Set 2, Net Gains', '19'],
+  ['a typed note', 'Note for the captains (optional)', 'Checked with both teams'],
+])('asks before closing the sheet with %s', async (_description, label, text) => {
+  await renderReview();
+  await pressButton('Set the score');
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
+});
+
+test('closes an unchanged sheet without asking', async () => {
+  await renderReview();
+  await pressButton('Set the score');
+
+  await pressButton('Close');
+
+  expect(screen.queryByLabelText('Set 2, Net Gains')).not.toBeOnTheScreen();
+});
+
 test('takes the score of a rejected log', async () => {
   const { getDecisions } = await renderReview();
 

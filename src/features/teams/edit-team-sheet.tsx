@@ -15,6 +15,7 @@ export function EditTeamSheet({ team, onClose }: { team: Team; onClose: () => vo
   return (
     <Sheet
       title={translate('teams.form.editTitle')}
+      hasChanges={teamForm.form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button

@@ -5,7 +5,7 @@ import {
   useSetScoresForm,
   type SetScoresFormState,
 } from '@/components/volleyball/use-set-scores-form';
-import { formatSetScores, translate } from '@/i18n';
+import { translate } from '@/i18n';
 import { findResultError } from '@/scoring/rules/result-validation';
 
 type Result = Pick<DecisionInput, 'resultType' | 'concedingSide' | 'setScores'>;
@@ -49,8 +49,7 @@ function getPlayedScores({ eventCount, resultType, setScores }: MatchSnapshot) {
 export function useResultForm(match: Match, snapshot: MatchSnapshot) {
   const [resultType, setResultType] = useState<ResultType>(snapshot.resultType ?? 'played');
   const [selectedSide, selectSide] = useState(snapshot.concedingSide);
-  const initialScores = getPlayedScores(snapshot);
-  const playedForm = useSetScoresForm(match.rules, initialScores);
+  const playedForm = useSetScoresForm(match.rules, getPlayedScores(snapshot));
   const scoresForm = resultType === 'retired' ? toRetirementForm(playedForm, match) : playedForm;
   const sideOptions = CONCEDING_SIDES[resultType];
   const concedingSide = sideOptions.find((side) => side === selectedSide);
@@ -74,7 +73,7 @@ export function useResultForm(match: Match, snapshot: MatchSnapshot) {
     resultType,
     sideOptions,
     scoresForm: hasScores ? scoresForm : null,
-    hasTypedScores: formatSetScores(playedForm.filledSets) !== formatSetScores(initialScores),
+    hasTypedScores: playedForm.isDirty,
     problem: sideProblem ?? (hasScores ? scoresProblem : undefined),
     setResultType,
     selectSide,
