@@ -35,7 +35,7 @@ linters:
     depguard:
       rules:
         production:
-          files: ['**/cmd/**', '**/internal/**', '!**/apptest/**', '!$test']
+          files: ['**/cmd/**', '**/internal/**', '!**/apptest/**', '!**/logotest/**', '!$test']
           deny:
             - { pkg: sideout/dev, desc: production code never imports development tooling }
             - { pkg: github.com/alicebob/miniredis, desc: the in-process Redis is development tooling }

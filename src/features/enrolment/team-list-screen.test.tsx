@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Enrolment } from '@/api';
 import { buildErrorResponse, buildTournament, createFakeApi, renderScreen } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 import { buildEnrolment } from '@dev/testing/schedule-builders';
 import { buildEligibility, GUEST } from '@dev/testing/team-builders';
 
@@ -20,12 +21,8 @@ async function renderTeamList(
   return renderScreen(TeamListScreen, { api, params: { tournamentId: tournament.id } });
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function typeTeamNames(text: string) {
-  await pressButton('Add teams by name');
+  await pressControl('Add teams by name');
   fireEvent.changeText(screen.getByLabelText('Team names'), text);
 }
 
@@ -36,7 +33,7 @@ test('an approved team moves to the confirmed list', async () => {
     .on('POST', '/enrolments/{enrolmentId}/approve', buildEnrolment())
     .on('GET', ENROLMENTS_PATH, [buildEnrolment()]);
 
-  await pressButton('Approve Reef Sharks');
+  await pressControl('Approve Reef Sharks');
 
   expect(await screen.findByText('1 of 8')).toBeOnTheScreen();
   expect(screen.queryByText('Awaiting approval')).toBeNull();
@@ -44,10 +41,10 @@ test('an approved team moves to the confirmed list', async () => {
 
 test('a declined team leaves the list', async () => {
   const { api } = await renderTeamList([buildEnrolment({ status: 'pending' })]);
-  await pressButton('Decline Reef Sharks');
+  await pressControl('Decline Reef Sharks');
   api.on('POST', '/enrolments/{enrolmentId}/withdraw').on('GET', ENROLMENTS_PATH, []);
 
-  await pressButton('Decline team');
+  await pressControl('Decline team');
 
   expect(await screen.findByText('No teams yet')).toBeOnTheScreen();
 });
@@ -59,7 +56,7 @@ test('a flagged team shows its guest and the failed rule', async () => {
   });
   await renderTeamList([enrolment]);
 
-  await pressButton(/No longer meets the rules/);
+  await pressControl(/No longer meets the rules/);
 
   expect(screen.getByText('Guest')).toBeOnTheScreen();
   expect(screen.getByLabelText('Team size · 2 to 3 players · failed')).toBeOnTheScreen();
@@ -75,7 +72,7 @@ test('a duplicate name is pointed out and the list stays', async () => {
   );
   await typeTeamNames('Été\r\n\r\nété\r\n');
 
-  await pressButton('Add 2 teams');
+  await pressControl('Add 2 teams');
 
   expect(await screen.findByText('“été” is already on the list')).toBeOnTheScreen();
   expect(screen.getByLabelText('Team names').props.value).toBe('Été\r\n\r\nété\r\n');
@@ -85,8 +82,8 @@ test('closing the sheet keeps the typed list', async () => {
   await renderTeamList([]);
   await typeTeamNames('Reef Sharks');
 
-  await pressButton('Close');
-  await pressButton('Add teams by name');
+  await pressControl('Close');
+  await pressControl('Add teams by name');
 
   expect(screen.getByLabelText('Team names')).toHaveDisplayValue('Reef Sharks');
 });
@@ -97,7 +94,7 @@ test('teams cannot be added or removed once the schedule exists', async () => {
     buildTournament({ isOrganizer: true, status: 'running' }),
   );
 
-  await pressButton(/Reef Sharks/);
+  await pressControl(/Reef Sharks/);
 
   expect(screen.queryByRole('button', { name: /Add teams|Remove team/ })).toBeNull();
 });

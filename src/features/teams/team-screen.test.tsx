@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildErrorResponse, createFakeApi, renderScreen } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 import { buildTeam, CAPTAIN, GUEST, TEAMMATE } from '@dev/testing/team-builders';
 
 import { TeamScreen } from './team-screen';
@@ -23,10 +24,6 @@ async function renderTeam({ team = buildTeam(), image = new Blob(['pixels']) } =
   return environment;
 }
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('a member can only go back or leave', async () => {
   await renderTeam({ team: TEAM_SEEN_BY_TEAMMATE });
 
@@ -41,8 +38,8 @@ test('a member who leaves returns to My teams', async () => {
   const { api, getPathname } = await renderTeam({ team: TEAM_SEEN_BY_TEAMMATE });
   api.on('DELETE', '/teams/{teamId}/members/{memberId}');
 
-  pressButton('Leave team');
-  pressButton('Leave');
+  await pressControl('Leave team');
+  await pressControl('Leave');
 
   await waitFor(() => expect(getPathname()).toBe('/my-teams'));
   expect(api.getRequests('DELETE', '/teams/{teamId}/members/{memberId}')[0]?.pathname).toContain(
@@ -54,12 +51,23 @@ test('a guest is added by name alone', async () => {
   const { api } = await renderTeam();
   api.on('POST', '/teams/{teamId}/guests', buildTeam({ members: [CAPTAIN, TEAMMATE, GUEST] }));
 
-  pressButton('Add a guest');
+  await pressControl('Add a guest');
   expect(screen.queryByText('Birth date')).toBeNull();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Tom Weber');
-  pressButton('Add guest');
+  await pressControl('Add guest');
 
   expect(await screen.findByText('Guest · Any role')).toBeOnTheScreen();
+});
+
+test('closing the guest sheet asks before a typed name is lost', async () => {
+  await renderTeam();
+  await pressControl('Add a guest');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Tom Weber');
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Tom Weber');
 });
 
 test('renaming a guest keeps the stored details', async () => {
@@ -69,10 +77,10 @@ test('renaming a guest keeps the stored details', async () => {
   const { api } = await renderTeam({ team });
   api.on('PUT', '/teams/{teamId}/guests/{memberId}', team);
 
-  pressButton(/Tom Weber/);
-  pressButton('Edit guest');
+  await pressControl(/Tom Weber/);
+  await pressControl('Edit guest');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Thomas');
-  pressButton('Save');
+  await pressControl('Save');
 
   await waitFor(() => expect(screen.queryByLabelText('Name')).toBeNull());
   expect(api.getRequests('PUT', '/teams/{teamId}/guests/{memberId}')[0]?.body).toEqual({
@@ -90,10 +98,10 @@ test('a chosen role shows in the roster', async () => {
     buildTeam({ members: [CAPTAIN, { ...TEAMMATE, role: 'libero' }] }),
   );
 
-  pressButton(/Marco Riva/);
-  pressButton('Role, Any role');
+  await pressControl(/Marco Riva/);
+  await pressControl('Role, Any role');
   fireEvent.press(screen.getByRole('radio', { name: 'Libero' }));
-  pressButton('Close');
+  await pressControl('Close');
 
   expect(await screen.findByText('Libero')).toBeOnTheScreen();
   expect(api.getRequests('PUT', '/teams/{teamId}/members/{memberId}/role')[0]?.body).toEqual({
@@ -115,9 +123,9 @@ test('passing the captaincy makes the team read-only', async () => {
     }),
   );
 
-  pressButton(/Marco Riva/);
-  pressButton('Make captain');
-  pressButton('Pass the captaincy');
+  await pressControl(/Marco Riva/);
+  await pressControl('Make captain');
+  await pressControl('Pass the captaincy');
 
   expect(await screen.findByText(/Only Marco Riva, the captain, can edit/)).toBeOnTheScreen();
 });
@@ -128,9 +136,9 @@ test('a removed member leaves the roster', async () => {
     .on('DELETE', '/teams/{teamId}/members/{memberId}')
     .on('GET', '/teams/{teamId}', buildTeam({ members: [CAPTAIN] }));
 
-  pressButton(/Marco Riva/);
-  pressButton('Remove from team');
-  pressButton('Remove');
+  await pressControl(/Marco Riva/);
+  await pressControl('Remove from team');
+  await pressControl('Remove');
 
   expect(await screen.findByText('1 player')).toBeOnTheScreen();
   expect(screen.queryByText('Marco Riva')).toBeNull();
@@ -140,8 +148,8 @@ test('a refused deletion says why', async () => {
   const { api } = await renderTeam();
   api.on('DELETE', '/teams/{teamId}', buildErrorResponse(409, 'team_in_running_tournament'));
 
-  pressButton('Delete team');
-  pressButton('Delete');
+  await pressControl('Delete team');
+  await pressControl('Delete');
 
   expect(await screen.findByText(/is playing in a tournament/)).toBeOnTheScreen();
 });
@@ -156,8 +164,8 @@ test('a locked discipline is explained on its field', async () => {
     }),
   );
 
-  pressButton('Edit team');
-  pressButton('Save');
+  await pressControl('Edit team');
+  await pressControl('Save');
 
   expect(await screen.findByText(/discipline can’t change/)).toBeOnTheScreen();
 });
@@ -172,7 +180,7 @@ test('a file that is not an image is explained', async () => {
     }),
   );
 
-  pressButton('Add a logo');
+  fireEvent.press(screen.getByRole('button', { name: 'Add a logo' }));
 
   expect(await screen.findByText('Choose a JPEG or PNG picture')).toBeOnTheScreen();
 });
@@ -180,7 +188,7 @@ test('a file that is not an image is explained', async () => {
 test('a picture over 10 MB is refused without an upload', async () => {
   const { api } = await renderTeam({ image: new Blob([new Uint8Array(10 * 1024 * 1024 + 1)]) });
 
-  pressButton('Add a logo');
+  fireEvent.press(screen.getByRole('button', { name: 'Add a logo' }));
 
   expect(await screen.findByText(/under 10 MB/)).toBeOnTheScreen();
   expect(api.getRequests('PUT', '/teams/{teamId}/logo')).toEqual([]);
