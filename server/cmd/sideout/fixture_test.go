@@ -27,7 +27,7 @@ func TestMain(m *testing.M) {
 	if binaryPath, err = serverprocess.BuildBinary(context.Background(), outputDirectory); err != nil {
 		log.Panic(err)
 	}
-	m.Run()
+	apptest.RunTests(m)
 }
 
 // matchDay is a database with one assigned match. The test starts production instances on it.
@@ -47,7 +47,10 @@ func createMatchDay(t *testing.T) *matchDay {
 
 func (d *matchDay) startInstance() *serverprocess.Process {
 	d.t.Helper()
-	instance, err := serverprocess.Start(binaryPath, d.settings)
+	settings := d.settings
+	// A test runs up to two instances beside its own server, and all tests share PostgreSQL's connection limit.
+	settings.DatabasePoolSize = 2
+	instance, err := serverprocess.Start(binaryPath, settings)
 	require.NoError(d.t, err)
 	d.t.Cleanup(instance.Kill)
 	return instance
@@ -107,11 +110,7 @@ func (d *matchDay) interruptBatch(scorer *simulator.Scorer, fault func()) error 
 
 	sendErrors := make(chan error, 1)
 	go func() { sendErrors <- scorer.SendPending(ctx) }()
-	apptest.WaitUntil(d.t, "the batch to wait for the lock", func() (isWaiting bool) {
-		const query = "SELECT count(*) > 0 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-		require.NoError(d.t, pool.QueryRow(ctx, query).Scan(&isWaiting))
-		return isWaiting
-	})
+	d.server.WaitForBlockedQuery()
 	fault()
 	require.NoError(d.t, lock.Rollback(ctx))
 	return <-sendErrors

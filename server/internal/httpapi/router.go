@@ -5,6 +5,7 @@ import (
 	"context"
 	"fmt"
 	"net/http"
+	"sync"
 	"time"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -22,6 +23,11 @@ const compressionLevel = 1
 // operationTimeout includes the time to receive an upload.
 const operationTimeout = time.Minute
 
+// loadDocument parses the OpenAPI file once for all the routers of a process, which only read it.
+var loadDocument = sync.OnceValues(func() (*openapi3.T, error) {
+	return openapi3.NewLoader().LoadFromData(api.Document)
+})
+
 // handlers implements api.StrictServerInterface.
 type handlers struct {
 	service *service.Service
@@ -29,7 +35,7 @@ type handlers struct {
 
 // NewRouter returns the handler of every route.
 func NewRouter(appService *service.Service, socketServer SocketServer, settings config.Config) (http.Handler, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := loadDocument()
 	if err != nil {
 		return nil, fmt.Errorf("load the OpenAPI file: %w", err)
 	}

@@ -1,0 +1,11 @@
+package accesstest
+
+import (
+	"testing"
+
+	"sideout/internal/apptest"
+)
+
+func TestMain(m *testing.M) {
+	apptest.RunTests(m)
+}
