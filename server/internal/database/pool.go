@@ -6,8 +6,11 @@ import (
 	"errors"
 	"fmt"
 
+	"github.com/goccy/go-json"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
@@ -24,6 +27,7 @@ func OpenPool(ctx context.Context, databaseURL string, poolSize int) (*pgxpool.P
 	settings.ConnConfig.RuntimeParams["jit"] = "off"
 	settings.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		registerUUIDCodec(connection.TypeMap())
+		registerJSONBCodec(connection.TypeMap())
 		return nil
 	}
 
@@ -38,8 +42,14 @@ func OpenPool(ctx context.Context, databaseURL string, poolSize int) (*pgxpool.P
 	return pool, nil
 }
 
-// IsConstraintViolation reports whether err is a violation of the constraint named constraintName.
-func IsConstraintViolation(err error, constraintName string) bool {
+// registerJSONBCodec replaces encoding/json, which takes a third of the time to read a large schedule.
+func registerJSONBCodec(typeMap *pgtype.Map) {
+	codec := &pgtype.JSONBCodec{Marshal: json.Marshal, Unmarshal: json.Unmarshal}
+	typeMap.RegisterType(&pgtype.Type{Name: "jsonb", OID: pgtype.JSONBOID, Codec: codec})
+}
+
+// IsDeadlock reports whether PostgreSQL aborted a transaction to resolve a deadlock.
+func IsDeadlock(err error) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && postgresError.ConstraintName == constraintName
+	return ok && postgresError.Code == pgerrcode.DeadlockDetected
 }
