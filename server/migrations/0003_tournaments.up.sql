@@ -80,6 +80,8 @@ CREATE TABLE tournaments (
     CONSTRAINT tournaments_roster_ordered CHECK (1 <= roster_min AND roster_min <= roster_max),
     CONSTRAINT tournaments_within_capacity CHECK (confirmed_count BETWEEN 0 AND capacity)
 );
+CREATE INDEX ON tournaments (facility_id);
+
 -- Covers every column that Discover filters or sorts by, so a search reads only one page of rows from the table.
 CREATE INDEX tournaments_discover ON tournaments (lat, lng, ends_at)
 INCLUDE (id, start_date, status, discipline, age_category, min_women_on_court, capacity, confirmed_count)
@@ -91,6 +93,8 @@ CREATE TABLE tournament_courts (
     sort_index integer NOT NULL,
     PRIMARY KEY (tournament_id, court_id)
 );
+
+CREATE INDEX ON tournament_courts (court_id);
 
 -- The users who opened the current invite.
 CREATE TABLE tournament_invitees (

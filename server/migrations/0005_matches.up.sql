@@ -49,6 +49,7 @@ CREATE TABLE matches (
 ) WITH (fillfactor = 80); -- Every point rewrites its match row; free space keeps that on one page.
 CREATE INDEX ON matches (tournament_id, scheduled_at);
 CREATE INDEX ON matches (pool_id);
+CREATE INDEX ON matches (court_id);
 CREATE INDEX ON matches (scorer_id, tournament_id);
 CREATE INDEX ON matches (home_team_id);
 CREATE INDEX ON matches (away_team_id);

@@ -79,8 +79,7 @@ func limitUserRequests(requestsPerSecond int) func(http.Handler) http.Handler {
 		return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
 			if userID := getUserID(r.Context()); userID != uuid.Nil && limiter.OnLimit(w, r, userID.String()) {
 				refusal := service.NewError(api.ErrorCodeRateLimited, "the limit is %d requests per second", requestsPerSecond)
-				refusal.Response.RetryAfterSeconds = new(1)
-				writeError(w, r, refusal)
+				writeError(w, r, refusal.WithRetryAfter(time.Second))
 				return
 			}
 			next.ServeHTTP(w, r)

@@ -33,8 +33,7 @@ func limitFailedInviteLookups(writeRefusal func(http.ResponseWriter, *http.Reque
 			// The in-memory counter never returns an error.
 			if _, failureCount, _ := limiter.Status(key); math.Round(failureCount) >= maxFailedInviteLookups {
 				refusal := service.NewError(api.ErrorCodeRateLimited, "the limit is %d failed invite look-ups per minute", maxFailedInviteLookups)
-				refusal.Response.RetryAfterSeconds = new(int(inviteLookupWindow.Seconds()))
-				writeRefusal(w, r, refusal)
+				writeRefusal(w, r, refusal.WithRetryAfter(inviteLookupWindow))
 				return
 			}
 			recorder := middleware.NewWrapResponseWriter(w, r.ProtoMajor)

@@ -238,3 +238,17 @@ func TestSeventhOneHourTimeSlotOfASixHourDayIsOnTheNextMorning(t *testing.T) {
 	require.Equal(t, "12 Jun 14:00", formatVenueTime(matches[5]))
 	require.Equal(t, "13 Jun 09:00", formatVenueTime(matches[6]))
 }
+
+func TestMatchAwayFromTheMainVenueNamesItsFacility(t *testing.T) {
+	t.Parallel()
+	organizer := apptest.Start(t).CreateUser("Olivia")
+	annex := apptest.BuildFacilityInput(1)
+	annex.Name = "Bagno 40"
+	tournament := organizer.CreateFullTournament(func(input *api.TournamentInput) {
+		input.CourtIds = append(organizer.CreateCourts(apptest.BuildFacilityInput(1)), organizer.CreateCourts(annex)...)
+	})
+
+	matches := organizer.GenerateSchedule(tournament).Matches
+
+	require.Equal(t, []string{"Court 1", "Court 1 · Bagno 40"}, []string{matches[0].Court.Label, matches[1].Court.Label})
+}

@@ -87,7 +87,7 @@ func TestPublishNamesTheFieldAtFault(t *testing.T) {
 	server := apptest.Start(t)
 	organizer := server.CreateUser("Olivia")
 	unlistedCourtIDs := server.CreateUser("Sam").CreateCourts(apptest.BuildFacilityInput(1))
-	pastDate := apptest.NewDate(2020, time.June, 12)
+	pastDate, lastDate := apptest.NewDate(2020, time.June, 12), apptest.NewDate(9999, time.December, 31)
 	type input = api.TournamentInput
 
 	for _, testCase := range []struct {
@@ -101,6 +101,7 @@ func TestPublishNamesTheFieldAtFault(t *testing.T) {
 		{"endDate", api.FieldErrorCodeBeforeStart, func(i *input) { i.EndDate = addDays(i.StartDate, -1) }},
 		{"endDate", api.FieldErrorCodeTooLarge, func(i *input) { i.EndDate = addDays(i.StartDate, 31) }},
 		{"endDate", api.FieldErrorCodeInPast, func(i *input) { i.StartDate, i.EndDate = pastDate, pastDate }},
+		{"endDate", api.FieldErrorCodeInvalid, func(i *input) { i.StartDate, i.EndDate = lastDate, lastDate }},
 		{"timeZone", api.FieldErrorCodeInvalid, func(i *input) { i.TimeZone = "Europe/Atlantis" }},
 		{"timeZone", api.FieldErrorCodeInvalid, func(i *input) { i.TimeZone = "Local" }},
 		{"timeZone", api.FieldErrorCodeInvalid, func(i *input) { i.TimeZone = "" }},

@@ -39,7 +39,7 @@ func (h *Hub) joinRoom(client *connection, target room) {
 
 	// A revalidation that ran during the authorisation did not see this subscription.
 	if h.revalidations.accessVersion.Load() != accessVersion {
-		h.revalidateSubscriber(client, tournamentID)
+		h.revalidateSubscribers(h.backgroundContext, tournamentID, client)
 	}
 }
 
@@ -67,9 +67,7 @@ func (h *Hub) runRevalidations(ctx context.Context) {
 		sessionIDs, tournamentIDs := h.revalidations.takeAll()
 		h.revalidateSessions(ctx, sessionIDs)
 		for _, tournamentID := range tournamentIDs {
-			for _, subscriber := range h.registry.listTournamentSubscribers(tournamentID) {
-				h.revalidateSubscriber(subscriber, tournamentID)
-			}
+			h.revalidateSubscribers(ctx, tournamentID, h.registry.listTournamentSubscribers(tournamentID)...)
 		}
 	}
 }
@@ -92,15 +90,41 @@ func (h *Hub) revalidateSessions(ctx context.Context, sessionIDs []uuid.UUID) {
 	}
 }
 
-func (h *Hub) revalidateSubscriber(subscriber *connection, tournamentID uuid.UUID) {
-	_, err := h.authoriseRoom(subscriber.userID, room{roomKindTournament, tournamentID})
-	if refusal, isRefused := errors.AsType[*service.Error](err); isRefused {
-		isUnderTournament := func(held subscription) bool { return held.tournamentID == tournamentID }
-		for _, ended := range h.registry.removeSubscriptions(subscriber, isUnderTournament) {
-			subscriber.sendRefusal(new(ended.room.String()), refusal.Response.Code)
+// revalidateSubscribers takes one query for any number of subscribers.
+func (h *Hub) revalidateSubscribers(ctx context.Context, tournamentID uuid.UUID, subscribers ...*connection) {
+	if len(subscribers) == 0 {
+		return
+	}
+	userIDs := make([]uuid.UUID, len(subscribers))
+	for index, subscriber := range subscribers {
+		userIDs[index] = subscriber.userID
+	}
+	deniedUserIDs, err := h.listUsersWithoutAccess(ctx, tournamentID, userIDs)
+	if err != nil {
+		h.closeUnverified(err, subscribers...)
+		return
+	}
+	for _, subscriber := range subscribers {
+		if slices.Contains(deniedUserIDs, subscriber.userID) {
+			h.endSubscriptions(subscriber, tournamentID)
 		}
-	} else if err != nil {
-		h.closeUnverified(err, subscriber)
+	}
+}
+
+func (h *Hub) listUsersWithoutAccess(ctx context.Context, tournamentID uuid.UUID, userIDs []uuid.UUID) ([]uuid.UUID, error) {
+	ctx, cancel := context.WithTimeout(ctx, authorisationTimeout)
+	defer cancel()
+	if err := h.authorisationSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer h.authorisationSlots.Release(1)
+	return h.authoriser.ListUsersWithoutAccess(ctx, tournamentID, userIDs)
+}
+
+func (h *Hub) endSubscriptions(subscriber *connection, tournamentID uuid.UUID) {
+	isUnderTournament := func(held subscription) bool { return held.tournamentID == tournamentID }
+	for _, ended := range h.registry.removeSubscriptions(subscriber, isUnderTournament) {
+		subscriber.sendRefusal(new(ended.room.String()), api.ErrorCodeNotFound)
 	}
 }
 

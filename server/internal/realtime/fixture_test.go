@@ -43,6 +43,12 @@ func (a *fakeAuthoriser) AuthoriseMatchRoom(ctx context.Context, userID, _ uuid.
 	return a.tournamentID, err
 }
 
+func (a *fakeAuthoriser) ListUsersWithoutAccess(ctx context.Context, tournamentID uuid.UUID, userIDs []uuid.UUID) ([]uuid.UUID, error) {
+	return slices.DeleteFunc(slices.Clone(userIDs), func(userID uuid.UUID) bool {
+		return a.AuthoriseTournamentRoom(ctx, userID, tournamentID) == nil
+	}), nil
+}
+
 func (a *fakeAuthoriser) ListRevokedSessions(_ context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
 	return slices.DeleteFunc(slices.Clone(sessionIDs), func(sessionID uuid.UUID) bool {
 		_, isRevoked := a.revokedSessionIDs.Load(sessionID)

@@ -17,6 +17,8 @@ import (
 type Authoriser interface {
 	AuthoriseMatchRoom(ctx context.Context, userID, matchID uuid.UUID) (tournamentID uuid.UUID, err error)
 	AuthoriseTournamentRoom(ctx context.Context, userID, tournamentID uuid.UUID) error
+	// ListUsersWithoutAccess returns those of userIDs who may not join the rooms of the tournament.
+	ListUsersWithoutAccess(ctx context.Context, tournamentID uuid.UUID, userIDs []uuid.UUID) ([]uuid.UUID, error)
 	// ListRevokedSessions returns those of sessionIDs that have ended.
 	ListRevokedSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error)
 }

@@ -24,6 +24,11 @@ func (s *Service) AuthoriseMatchRoom(ctx context.Context, userID, matchID uuid.U
 	return match.TournamentID, err
 }
 
+// ListUsersWithoutAccess returns those of userIDs who may not see the tournament.
+func (s *Service) ListUsersWithoutAccess(ctx context.Context, tournamentID uuid.UUID, userIDs []uuid.UUID) ([]uuid.UUID, error) {
+	return s.queries.ListUsersWithoutAccess(ctx, database.ListUsersWithoutAccessParams{TournamentID: tournamentID, UserIds: userIDs})
+}
+
 func getAccessibleTournament(ctx context.Context, queries *database.Queries, userID, tournamentID uuid.UUID) (database.Tournament, error) {
 	tournament, err := queries.GetAccessibleTournament(ctx, database.GetAccessibleTournamentParams{ID: tournamentID, UserID: userID})
 	return tournament, replaceNoRows(err, newTournamentNotFoundError())
@@ -78,10 +83,6 @@ func requireOrganizer(tournament database.Tournament, userID uuid.UUID) error {
 		return NewError(api.ErrorCodeForbidden, "the user is not the tournament's organizer")
 	}
 	return nil
-}
-
-func isSameID(optionalID *uuid.UUID, id uuid.UUID) bool {
-	return optionalID != nil && *optionalID == id
 }
 
 func newTournamentNotFoundError() *Error {

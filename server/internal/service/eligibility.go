@@ -53,7 +53,7 @@ func loadLineUp(ctx context.Context, queries *database.Queries, userID uuid.UUID
 	if err != nil {
 		return lineUp{}, err
 	}
-	selection.isCaptainOfOtherTeam, err = queries.CaptainsOtherEnrolledTeam(ctx, database.CaptainsOtherEnrolledTeamParams{
+	selection.isCaptainOfOtherTeam, err = queries.IsCaptainOfOtherEnrolledTeam(ctx, database.IsCaptainOfOtherEnrolledTeamParams{
 		TournamentIds: []uuid.UUID{input.TournamentID}, UserID: userID, TeamID: team.ID,
 	})
 	return selection, err

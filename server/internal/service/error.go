@@ -37,7 +37,8 @@ func NewValidationError(fields ...api.FieldError) *Error {
 	return refusal
 }
 
-func (e *Error) withRetryAfter(delay time.Duration) *Error {
+// WithRetryAfter tells the client to wait for delay before it tries again.
+func (e *Error) WithRetryAfter(delay time.Duration) *Error {
 	e.Response.RetryAfterSeconds = new(int(math.Ceil(delay.Seconds())))
 	return e
 }

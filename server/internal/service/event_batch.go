@@ -13,12 +13,7 @@ import (
 	"sideout/internal/rules"
 )
 
-const (
-	maxMatchEventCount = 5000
-	// A device's clock may be wrong. These years only keep deviceTime printable in every time zone.
-	minDeviceYear = 1900
-	maxDeviceYear = 9000
-)
+const maxMatchEventCount = 5000
 
 func validateEvents(events []api.PointEvent) error {
 	isSeen := make(map[uuid.UUID]bool, len(events))
@@ -27,7 +22,7 @@ func validateEvents(events []api.PointEvent) error {
 			return NewFieldError(fmt.Sprintf("events.%d.id", index), api.FieldErrorCodeDuplicate)
 		}
 		isSeen[event.ID] = true
-		if year := event.DeviceTime.Year(); year < minDeviceYear || year > maxDeviceYear {
+		if year := event.DeviceTime.Year(); year < minYear || year > maxYear {
 			return NewFieldError(fmt.Sprintf("events.%d.deviceTime", index), api.FieldErrorCodeInvalid)
 		}
 	}

@@ -18,10 +18,6 @@ func (s *Service) GetInvitedTournament(ctx context.Context, typedCode string) (a
 
 // GetInvitedTeam returns what anyone who holds typedCode may see without signing in. It names no player.
 func (s *Service) GetInvitedTeam(ctx context.Context, typedCode string) (api.TeamInput, error) {
-	code, err := parseInviteCode(typedCode)
-	if err != nil {
-		return api.TeamInput{}, err
-	}
-	team, err := s.queries.GetTeamByInviteCode(ctx, code)
-	return api.TeamInput{Name: team.Name, Discipline: team.Discipline}, replaceNoRows(err, newInviteNotFoundError())
+	team, err := findTeamByInviteCode(ctx, s.queries.GetTeamByInviteCode, typedCode)
+	return api.TeamInput{Name: team.Name, Discipline: team.Discipline}, err
 }

@@ -57,9 +57,15 @@ func (s *Service) UploadRejectedLog(ctx context.Context, userID, matchID, logID 
 		if len(logIDs) >= maxRejectedLogCount {
 			return NewError(api.ErrorCodeRejectedLogLimitReached, "a user uploads %d logs per match at most", maxRejectedLogCount)
 		}
-		return tx.InsertRejectedLog(ctx, database.InsertRejectedLogParams{
+		err = tx.InsertRejectedLog(ctx, database.InsertRejectedLogParams{
 			MatchID: matchID, ID: logID, AuthorID: &userID, Events: events, UploadedAt: tx.now,
 		})
+		if err != nil {
+			return err
+		}
+		// The message makes the organizer's device refetch the match's history.
+		_, err = publishMatch(ctx, tx, matchID)
+		return err
 	})
 }
 

@@ -26,6 +26,10 @@ func (member rosterMember) isGuest() bool {
 	return member.UserID == nil
 }
 
+func (member rosterMember) isCaptainOf(team database.Team) bool {
+	return !member.isGuest() && isSameID(team.CaptainID, *member.UserID)
+}
+
 // roster lists a team's members, the longest-standing first.
 type roster []rosterMember
 

@@ -64,17 +64,6 @@ func notifyScheduleChanged(ctx context.Context, tx *transaction, tournamentID uu
 	return nil
 }
 
-// collectIDs returns the ids that are not nil.
-func collectIDs(optionalIDs ...*uuid.UUID) []uuid.UUID {
-	var ids []uuid.UUID
-	for _, id := range optionalIDs {
-		if id != nil {
-			ids = append(ids, *id)
-		}
-	}
-	return ids
-}
-
 // formatFixture returns a line such as "Reef Sharks v Net Gains".
 func formatFixture(match api.Match) string {
 	if match.HomeTeam == nil || match.AwayTeam == nil {

@@ -66,35 +66,38 @@ func planSchedule(ctx context.Context, queries *database.Queries, tournament dat
 	if plan.courtIDs, err = queries.ListTournamentCourtIDs(ctx, tournament.ID); err != nil {
 		return plan, err
 	}
-	plan.Schedule, err = rules.BuildSchedule(rules.Format{
+	format := rules.Format{
 		TeamCount: len(teams), CourtCount: len(plan.courtIDs),
 		PoolCount: settings.PoolCount, AdvancePerPool: settings.AdvancePerPool, HasThirdPlaceMatch: settings.HasThirdPlaceMatch,
-	})
-	if err != nil {
-		return plan, convertFormatError(err)
+	}
+	var v validator
+	v.checkFormat(format)
+	if err := v.getError(); err != nil {
+		return plan, err
+	}
+	if plan.Schedule, err = rules.BuildSchedule(format); err != nil {
+		return plan, err
 	}
 	plan.Timetable, err = buildTimetable(tournament, settings, plan.TimeSlotCount)
 	return plan, err
 }
 
-// convertFormatError turns an *rules.InvalidFormatError into the refusal of the field to change.
-func convertFormatError(err error) error {
-	invalid, isInvalidFormat := errors.AsType[*rules.InvalidFormatError](err)
-	if !isInvalidFormat {
-		return err
+// checkFormat names the field to change, and its limit, when format has no schedule.
+func (v *validator) checkFormat(format rules.Format) {
+	invalid, isInvalid := errors.AsType[*rules.InvalidFormatError](format.Validate())
+	if !isInvalid {
+		return
 	}
-	var v validator
-	switch format := invalid.Format; invalid.Violation {
+	switch invalid.Violation {
+	case rules.ViolationNoCourt:
+		v.addError("courtIds", api.FieldErrorCodeRequired)
 	case rules.ViolationPoolTooSmall:
 		v.addLimitError("poolCount", api.FieldErrorCodeTooLarge, format.TeamCount/rules.MinPoolSize)
 	case rules.ViolationPoolTooLarge:
 		v.addLimitError("poolCount", api.FieldErrorCodeTooSmall, (format.TeamCount+rules.MaxPoolSize-1)/rules.MaxPoolSize)
 	case rules.ViolationAdvanceExceedsPool, rules.ViolationTooManyQualifiers:
 		v.addLimitError("advancePerPool", api.FieldErrorCodeTooLarge, min(format.TeamCount, rules.MaxQualifierCount)/format.PoolCount)
-	default:
-		return err
 	}
-	return v.getError()
 }
 
 func buildTimetable(tournament database.Tournament, settings api.ScheduleSettings, timeSlotCount int) (rules.Timetable, error) {

@@ -131,11 +131,3 @@ func requireTournamentCourt(ctx context.Context, tx *transaction, tournamentID, 
 	}
 	return nil
 }
-
-// areEqualIDs treats two nil ids as equal.
-func areEqualIDs(left, right *uuid.UUID) bool {
-	if right == nil {
-		return left == nil
-	}
-	return isSameID(left, *right)
-}

@@ -128,7 +128,7 @@ func recordCodeRequest(ctx context.Context, tx *transaction, email, ipAddress st
 	}
 	if counts.EmailCount >= maxCodeRequestsPerEmail || counts.IPAddressCount >= maxCodeRequestsPerIP {
 		return NewError(api.ErrorCodeRateLimited, "the limit is %d codes per e-mail address and %d per IP address in %s",
-			maxCodeRequestsPerEmail, maxCodeRequestsPerIP, codeRequestWindow).withRetryAfter(codeRequestWindow)
+			maxCodeRequestsPerEmail, maxCodeRequestsPerIP, codeRequestWindow).WithRetryAfter(codeRequestWindow)
 	}
 	return tx.InsertSignInCodeRequest(ctx, database.InsertSignInCodeRequestParams{
 		Email: email, IPAddress: ipAddress, RequestedAt: tx.now,
@@ -149,7 +149,7 @@ func checkLockout(storedCode database.SignInCode, now time.Time) error {
 		return nil
 	}
 	return NewError(api.ErrorCodeSignInLocked, "the e-mail address is locked after %d wrong codes", maxSignInFailures).
-		withRetryAfter(storedCode.LockedUntil.Sub(now))
+		WithRetryAfter(storedCode.LockedUntil.Sub(now))
 }
 
 // normaliseEmail returns the bare, lower-case address in text, which may be pasted as "Name <address>".

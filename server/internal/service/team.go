@@ -145,7 +145,7 @@ func buildTeam(team database.Team, members roster, userID uuid.UUID) api.Team {
 			ID:        member.ID,
 			Name:      member.name,
 			Role:      member.Role,
-			IsCaptain: !member.isGuest() && isSameID(team.CaptainID, *member.UserID),
+			IsCaptain: member.isCaptainOf(team),
 			IsGuest:   member.isGuest(),
 			IsSelf:    isSameID(member.UserID, userID),
 		}

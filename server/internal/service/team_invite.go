@@ -47,7 +47,7 @@ func (s *Service) PreviewTeamInvite(ctx context.Context, userID uuid.UUID, typed
 		IsMember:    members.containsUser(userID),
 	}
 	for _, member := range members {
-		if !member.isGuest() && isSameID(team.CaptainID, *member.UserID) {
+		if member.isCaptainOf(team) {
 			preview.CaptainName = &member.name
 		}
 	}

@@ -67,13 +67,13 @@ func (s *Service) TransferCaptaincy(ctx context.Context, userID, teamID, memberI
 		if member.isGuest() {
 			return NewFieldError("memberId", api.FieldErrorCodeInvalid)
 		}
-		captainsOtherTeam, err := tx.CaptainsOtherEnrolledTeam(ctx, database.CaptainsOtherEnrolledTeamParams{
+		isCaptainOfOtherTeam, err := tx.IsCaptainOfOtherEnrolledTeam(ctx, database.IsCaptainOfOtherEnrolledTeamParams{
 			TournamentIds: team.tournamentIDs, UserID: *member.UserID, TeamID: teamID,
 		})
 		if err != nil {
 			return err
 		}
-		if captainsOtherTeam {
+		if isCaptainOfOtherTeam {
 			return NewError(api.ErrorCodeCaptainAlreadyEnrolled, "the member captains another team in one of this team's tournaments")
 		}
 		team.publishAccessChange(tx)

@@ -2,10 +2,7 @@ package service
 
 import (
 	"regexp"
-	"slices"
 	"time"
-
-	"github.com/google/uuid"
 
 	"sideout/api"
 	"sideout/internal/rules"
@@ -54,6 +51,9 @@ func (v *validator) checkTournamentSettings(input *api.TournamentInput) {
 	if !input.EndDate.Before(input.StartDate.AddDate(0, 0, maxTournamentDayCount)) {
 		v.addLimitError("endDate", api.FieldErrorCodeTooLarge, maxTournamentDayCount)
 	}
+	if input.EndDate.Year() > maxYear {
+		v.addError("endDate", api.FieldErrorCodeInvalid)
+	}
 	if !isTimeZone(input.TimeZone) {
 		v.addError("timeZone", api.FieldErrorCodeInvalid)
 	}
@@ -79,17 +79,9 @@ func (v *validator) checkTournamentNotEnded(input api.TournamentInput, now time.
 
 // checkTournamentFormat requires that the tournament can be scheduled when it is full.
 func (v *validator) checkTournamentFormat(input api.TournamentInput) {
-	minPoolCount := (input.Capacity + rules.MaxPoolSize - 1) / rules.MaxPoolSize
-	maxPoolCount := input.Capacity / rules.MinPoolSize
-	maxAdvancePerPool := min(input.Capacity, rules.MaxQualifierCount) / input.PoolCount
-	switch {
-	case input.PoolCount < minPoolCount:
-		v.addLimitError("poolCount", api.FieldErrorCodeTooSmall, minPoolCount)
-	case input.PoolCount > maxPoolCount:
-		v.addLimitError("poolCount", api.FieldErrorCodeTooLarge, maxPoolCount)
-	case input.AdvancePerPool > maxAdvancePerPool:
-		v.addLimitError("advancePerPool", api.FieldErrorCodeTooLarge, maxAdvancePerPool)
-	}
+	v.checkFormat(rules.Format{
+		TeamCount: input.Capacity, CourtCount: len(input.CourtIds), PoolCount: input.PoolCount, AdvancePerPool: input.AdvancePerPool,
+	})
 }
 
 func isTimeZone(name string) bool {
@@ -98,13 +90,4 @@ func isTimeZone(name string) bool {
 	}
 	_, err := loadVenueLocation(name)
 	return err == nil
-}
-
-func hasDuplicateIDs(ids []uuid.UUID) bool {
-	for index, id := range ids {
-		if slices.Contains(ids[:index], id) {
-			return true
-		}
-	}
-	return false
 }

@@ -11,6 +11,8 @@ import (
 	"sideout/internal/database"
 )
 
+const maxTransactionAttemptCount = 3
+
 // transaction runs queries, and holds broadcasts and notifications back until it has committed.
 // Code that holds one must not use Service.queries, which would wait for a second connection.
 type transaction struct {
@@ -21,14 +23,32 @@ type transaction struct {
 	afterCommit []func()
 }
 
-// runTransaction commits when body returns nil, and rolls back otherwise.
+// runTransaction commits when body returns nil, and rolls back otherwise. body runs again after a deadlock.
+//
+// Writers lock tournaments, teams, matches and users in that order. Deadlocks remain possible where the
+// rows to lock are found during the transaction, as with a concurrent enrolment or a cascading delete.
 func (s *Service) runTransaction(ctx context.Context, body func(tx *transaction) error) error {
-	tx := &transaction{now: s.now(), service: s}
-	err := pgx.BeginFunc(ctx, s.pool, func(postgresTransaction pgx.Tx) error {
-		tx.Queries = s.queries.WithTx(postgresTransaction)
-		return body(tx)
-	})
+	for attemptCount := 1; ; attemptCount++ {
+		err := s.attemptTransaction(ctx, body)
+		if !database.IsDeadlock(err) || attemptCount == maxTransactionAttemptCount {
+			return err
+		}
+	}
+}
+
+func (s *Service) attemptTransaction(ctx context.Context, body func(tx *transaction) error) error {
+	postgresTransaction, err := s.pool.Begin(ctx)
 	if err != nil {
+		return err
+	}
+	defer func() { _ = postgresTransaction.Rollback(ctx) }()
+
+	tx := &transaction{Queries: s.queries.WithTx(postgresTransaction), now: s.now(), service: s}
+	if err := body(tx); err != nil {
+		return err
+	}
+	// A client that disconnects must not leave a commit without its broadcasts and notifications.
+	if err := postgresTransaction.Commit(context.WithoutCancel(ctx)); err != nil {
 		return err
 	}
 	for _, effect := range tx.afterCommit {

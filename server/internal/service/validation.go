@@ -13,7 +13,9 @@ import (
 
 const (
 	maxNameLength = 60
-	minBirthYear  = 1900
+	// Any instant near these years, in any time zone, has the four-digit year that RFC 3339 requires.
+	minYear = 1900
+	maxYear = 9000
 )
 
 // validator collects the faults of a request, so that one response names all of them.
@@ -67,7 +69,7 @@ func (v *validator) checkBirthDate(name string, birthDate, now time.Time) {
 	switch {
 	case birthDate.After(now):
 		v.addError(name, api.FieldErrorCodeInFuture)
-	case birthDate.Year() < minBirthYear:
+	case birthDate.Year() < minYear:
 		v.addError(name, api.FieldErrorCodeInvalid)
 	}
 }

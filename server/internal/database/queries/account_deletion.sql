@@ -33,10 +33,8 @@ WHERE scorer_id = @user_id::uuid;
 -- name: DeleteUnusedPrivateFacilities :exec
 DELETE FROM facilities
 WHERE created_by = @user_id::uuid AND NOT is_public AND NOT EXISTS (
-    SELECT FROM courts
-    WHERE courts.facility_id = facilities.id AND (
-        courts.id IN (SELECT court_id FROM tournament_courts) OR courts.id IN (SELECT court_id FROM matches)
-    )
+    SELECT FROM courts JOIN tournament_courts ON tournament_courts.court_id = courts.id
+    WHERE courts.facility_id = facilities.id
 );
 
 -- name: DeleteSignInCodeRequests :exec

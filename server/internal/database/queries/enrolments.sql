@@ -24,7 +24,7 @@ FROM enrolment_players JOIN enrolments ON enrolments.id = enrolment_players.enro
 WHERE enrolment_players.tournament_id = @tournament_id AND enrolments.team_id <> @team_id
     AND enrolment_players.user_id IS NOT NULL;
 
--- name: CaptainsOtherEnrolledTeam :one
+-- name: IsCaptainOfOtherEnrolledTeam :one
 SELECT EXISTS (
     SELECT FROM enrolments JOIN teams ON teams.id = enrolments.team_id
     WHERE enrolments.tournament_id = ANY(@tournament_ids::uuid[]) AND enrolments.status <> 'withdrawn'

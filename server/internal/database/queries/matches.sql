@@ -3,18 +3,22 @@ SELECT
     sqlc.embed(matches),
     tournaments.name AS tournament_name, tournaments.status AS tournament_status,
     tournaments.discipline, tournaments.time_zone,
-    pools.name AS pool_name, courts.label AS court_label, scorers.display_name AS scorer_name,
+    -- Every facility has a "Court 1", so a court outside the main venue is named with its facility.
+    concat_ws(' · ', courts.label, other_facilities.name)::text AS court_label,
+    pools.name AS pool_name, scorers.display_name AS scorer_name,
     home_teams.name AS home_team_name, home_teams.logo_name AS home_logo_name,
     away_teams.name AS away_team_name, away_teams.logo_name AS away_logo_name
 FROM matches
 JOIN tournaments ON tournaments.id = matches.tournament_id
 JOIN courts ON courts.id = matches.court_id
+LEFT JOIN facilities AS other_facilities
+    ON other_facilities.id = courts.facility_id AND other_facilities.id <> tournaments.facility_id
 LEFT JOIN pools ON pools.id = matches.pool_id
 LEFT JOIN users AS scorers ON scorers.id = matches.scorer_id
 LEFT JOIN teams AS home_teams ON home_teams.id = matches.home_team_id
 LEFT JOIN teams AS away_teams ON away_teams.id = matches.away_team_id
 WHERE matches.id = ANY(@ids::uuid[])
-ORDER BY matches.scheduled_at, courts.sort_index, matches.id;
+ORDER BY matches.scheduled_at, other_facilities.id NULLS FIRST, courts.sort_index, matches.id;
 
 -- name: GetMatchRoles :one
 SELECT

@@ -2,9 +2,6 @@ package service
 
 import (
 	"cmp"
-	"slices"
-
-	"github.com/google/uuid"
 
 	"sideout/api"
 )
@@ -49,10 +46,4 @@ func (v *validator) checkLockedFields(input api.TournamentInput, current api.Tou
 			v.addError(field, api.FieldErrorCodeLocked)
 		}
 	}
-}
-
-// hasSameIDs ignores order.
-func hasSameIDs(first, second []uuid.UUID) bool {
-	isMissingFromFirst := func(id uuid.UUID) bool { return !slices.Contains(first, id) }
-	return len(first) == len(second) && !slices.ContainsFunc(second, isMissingFromFirst)
 }
