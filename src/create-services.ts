@@ -21,9 +21,7 @@ export function createServices(adapters: DeviceAdapters) {
     baseUrl: adapters.apiBaseUrl,
     fetch: adapters.fetch,
     getToken,
-    handleUnauthorized(token) {
-      if (token === getToken()) sessionStore.getState().endSession().catch(console.warn);
-    },
+    handleUnauthorized: () => void sessionStore.getState().endSession().catch(console.warn),
   });
   const socket = createSocketClient(adapters.apiBaseUrl, adapters.openSocket);
   const queryClient = createQueryClient();

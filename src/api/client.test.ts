@@ -87,3 +87,18 @@ test('keeps the session when a proxy answers 401', async () => {
 
   expect(handleUnauthorized).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['a success', () => new Response('{"id":"user-1"}')],
+  ['a 401', () => buildErrorResponse(401, 'unauthorized')],
+])('drops %s that arrives after the session has changed', async (_description, createResponse) => {
+  const getToken = jest.fn().mockReturnValueOnce('token-1').mockReturnValue('token-2');
+  const api = createApiClient({
+    baseUrl: 'http://api.test',
+    fetch: async () => createResponse(),
+    getToken,
+    handleUnauthorized() {},
+  });
+
+  await expect(api.GET('/me')).rejects.toBeInstanceOf(NetworkError);
+});

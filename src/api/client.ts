@@ -15,7 +15,7 @@ interface ApiClientOptions {
   baseUrl: string;
   fetch: DeviceAdapters['fetch'];
   getToken(): string | null;
-  /** Receives the refused token, which a newer sign-in may already have replaced. */
+  /** Receives the refused token. */
   handleUnauthorized(token: string): void;
 }
 
@@ -65,7 +65,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     const token = options.getToken();
     if (token) request.headers.set('Authorization', `Bearer ${token}`);
     try {
-      return toSuccessResponse(await fetchWithTimeout(options.fetch, request));
+      const response = await fetchWithTimeout(options.fetch, request);
+      // The caller would store one user's data in the next user's cache.
+      if (options.getToken() !== token) {
+        throw new NetworkError('The session changed during the request');
+      }
+      return toSuccessResponse(response);
     } catch (error) {
       if (token && error instanceof ApiError && error.status === 401) {
         options.handleUnauthorized(token);
