@@ -1,9 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { createApiClient, createSocketClient, type Session } from '@/api';
+import { createApiClient, createSocketClient, getErrorMessage, type Session } from '@/api';
+import { showToast } from '@/components/ui';
 import type { DeviceAdapters } from '@/device';
 import { getDraftKey } from '@/features/wizard/draft-store';
+import { translate } from '@/i18n';
+import { watchAbandonedMutations } from '@/queries/abandoned-mutations';
 import { connectQueryManagers, createQueryClient } from '@/queries/client';
 import { connectLiveUpdates } from '@/queries/live-updates';
 import { persistQueryCache } from '@/queries/persistence';
@@ -12,6 +15,10 @@ import { createScoring } from '@/scoring';
 import { createSessionStore } from '@/session';
 
 export type Services = ReturnType<typeof createServices>;
+
+function showAbandonedError(error: unknown) {
+  showToast(translate('errors.abandoned', { error: getErrorMessage(error) }), 'danger');
+}
 
 /** Builds the stores and clients that live outside React. Nothing runs until `start` is called. */
 export function createServices(adapters: DeviceAdapters) {
@@ -49,6 +56,7 @@ export function createServices(adapters: DeviceAdapters) {
     connectQueryManagers(adapters.connectivity);
     unsubscribers = [
       connectLiveUpdates(queryClient, socket),
+      watchAbandonedMutations(queryClient, showAbandonedError),
       onlineManager.subscribe(scoring.handleConnectivityChange),
       focusManager.subscribe((isFocused) => isFocused && scoring.reconcileLogs()),
       sessionStore.subscribe(({ session }, previous) => {

@@ -109,6 +109,17 @@ test('a chosen role shows in the roster', async () => {
   });
 });
 
+test('a save that fails after its sheet has closed is reported', async () => {
+  await renderTeam();
+
+  await pressControl(/Marco Riva/);
+  await pressControl('Role, Any role');
+  fireEvent.press(screen.getByRole('radio', { name: 'Libero' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText(/^That didn’t go through. We can’t reach/)).toBeOnTheScreen();
+});
+
 test('passing the captaincy makes the team read-only', async () => {
   const { api } = await renderTeam();
   api.on(

@@ -1,6 +1,7 @@
 export const errorsStrings = {
   network: 'We can’t reach Sideout. Check your connection and try again.',
   unknown: 'Something went wrong. Try again in a moment.',
+  abandoned: 'That didn’t go through. %{error}',
   /** Keyed by the API's ErrorCode. */
   codes: {
     unauthorized: 'You have been signed out. Sign in again to carry on.',
