@@ -33,7 +33,7 @@ export function MatchCard({
     <Card
       aria-label={`${describeMatch(match, snapshot)}, ${caption}`}
       borderColor={snapshot.status === 'live' ? 'live' : 'border'}
-      onPress={onPress ?? (() => router.push(`/matches/${match.id}`))}
+      onPress={onPress ?? (() => router.navigate(`/matches/${match.id}`))}
       style={styles.card}
     >
       <Row>

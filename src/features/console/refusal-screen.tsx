@@ -83,12 +83,12 @@ function RefusalAction({
   return isOrganizer ? (
     <Button
       label={translate('console.refusalActions.openDashboard')}
-      onPress={() => router.push(`/tournaments/${tournamentId}/dashboard`)}
+      onPress={() => router.navigate(`/tournaments/${tournamentId}/dashboard`)}
     />
   ) : (
     <Button
       label={translate('console.refusalActions.watchLive')}
-      onPress={() => router.push(`/matches/${id}`)}
+      onPress={() => router.navigate(`/matches/${id}`)}
     />
   );
 }

@@ -49,7 +49,7 @@ function DisputeEntry({ match, dispute }: { match: Match; dispute: Decision | un
         label={translate('dashboard.disputes.review')}
         aria-label={translate('dashboard.disputes.reviewMatch', { match: getMatchName(match) })}
         size="small"
-        onPress={() => router.push(`/matches/${match.id}/review`)}
+        onPress={() => router.navigate(`/matches/${match.id}/review`)}
       />
     </Column>
   );

@@ -49,13 +49,13 @@ export function SetupView({ tournament, refreshError, onRefresh }: SetupViewProp
             count: confirmedCount,
             capacity: settings.capacity,
           })}
-          onPress={() => router.push(`/tournaments/${id}/teams`)}
+          onPress={() => router.navigate(`/tournaments/${id}/teams`)}
         />
         <ListRow
           icon="share-outline"
           title={translate('dashboard.setup.invite')}
           subtitle={translate('dashboard.setup.inviteHint')}
-          onPress={() => router.push(`/tournaments/${id}/share`)}
+          onPress={() => router.navigate(`/tournaments/${id}/share`)}
         />
       </ListCard>
     </Screen>
@@ -89,7 +89,7 @@ function NextStepButton({
       icon="calendar-outline"
       disabled={confirmedCount < MIN_POOL_SIZE}
       disabledReason={translate('dashboard.setup.tooFewTeams')}
-      onPress={() => router.push(`/tournaments/${id}/schedule`)}
+      onPress={() => router.navigate(`/tournaments/${id}/schedule`)}
     />
   );
 }

@@ -48,7 +48,7 @@ export function AreaTournaments({ area }: { area: SearchArea }) {
           <FloatingButton
             label={translate('discover.create')}
             icon="add"
-            onPress={() => router.push('/tournaments/new')}
+            onPress={() => router.navigate('/tournaments/new')}
           />
         )
       }

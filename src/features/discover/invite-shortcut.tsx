@@ -8,7 +8,7 @@ import { colors, radii, sizes, spacing } from '@/theme';
 export function InviteShortcut() {
   const label = translate('discover.haveInvite');
   return (
-    <Touchable aria-label={label} onPress={() => router.push('/invite')} style={styles.row}>
+    <Touchable aria-label={label} onPress={() => router.navigate('/invite')} style={styles.row}>
       <Icon name="ticket-outline" size={18} color="accent" />
       <Text variant="control" style={styles.label}>
         {label}

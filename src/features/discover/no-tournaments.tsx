@@ -35,7 +35,7 @@ export function NoTournaments({ area, hasFilters, onClearFilters }: NoTournament
       message={getMessage()}
       action={{
         label: translate('discover.empty.create'),
-        onPress: () => router.push('/tournaments/new'),
+        onPress: () => router.navigate('/tournaments/new'),
       }}
       secondaryAction={getWiderSearch()}
     />

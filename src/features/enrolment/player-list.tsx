@@ -59,7 +59,7 @@ export function PlayerList({ team, settings, selection, eligibility }: PlayerLis
             variant="text"
             icon="person-add-outline"
             label={translate('teams.invitePlayers')}
-            onPress={() => router.push(`/teams/${team.id}/share`)}
+            onPress={() => router.navigate(`/teams/${team.id}/share`)}
           />
         </Row>
       </ListCard>

@@ -59,7 +59,7 @@ function OrganizerTeamList({
   const isEditable = isBeforeSchedule(tournament);
   const shareAction = {
     label: translate('enrolment.organizer.shareInvite'),
-    onPress: () => router.push(`/tournaments/${tournament.id}/share`),
+    onPress: () => router.navigate(`/tournaments/${tournament.id}/share`),
   };
 
   return (

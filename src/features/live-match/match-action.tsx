@@ -40,5 +40,5 @@ export function getMatchAction(detail: MatchDetail): MatchAction | undefined {
 
 export function MatchActionButton({ action: { href, ...buttonProps } }: { action: MatchAction }) {
   const router = useRouter();
-  return <Button {...buttonProps} onPress={() => router.push(href)} />;
+  return <Button {...buttonProps} onPress={() => router.navigate(href)} />;
 }

@@ -14,7 +14,7 @@ export function MatchLinks({ match, isOrganizer }: { match: Match; isOrganizer: 
           icon="list-outline"
           title={translate('liveMatch.pointLog')}
           subtitle={scorer && translate('liveMatch.scorer', { name: scorer.displayName })}
-          onPress={() => router.push(`/matches/${id}/points`)}
+          onPress={() => router.navigate(`/matches/${id}/points`)}
         />
       )}
       <ListRow

@@ -12,7 +12,7 @@ export function InviteButton() {
   const props = {
     icon: 'qr-code-outline',
     label: translate('myGames.haveInvite'),
-    onPress: () => router.push('/invite'),
+    onPress: () => router.navigate('/invite'),
   } as const;
   const hasRoom = width / fontScale >= MIN_WIDTH_FOR_LABEL;
   return hasRoom ? <Button variant="text" {...props} /> : <IconButton {...props} />;

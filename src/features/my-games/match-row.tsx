@@ -26,7 +26,7 @@ export function MatchRow({ match, note, href }: MatchRowProps) {
       }
       title={getMatchName(match)}
       subtitle={joinDetails(day, match.court.label, note)}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     />
   );
 }

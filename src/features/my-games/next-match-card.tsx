@@ -27,7 +27,7 @@ export function NextMatchCard({ match }: { match: Match }) {
     <Card
       isFlush
       aria-label={[getMatchName(match), time, match.court.label, wait].join(', ')}
-      onPress={() => router.push(`/matches/${match.id}`)}
+      onPress={() => router.navigate(`/matches/${match.id}`)}
     >
       <Row gap="lg" style={styles.header}>
         <Text variant="scoreLarge" color="onAccent">

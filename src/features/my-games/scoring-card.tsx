@@ -37,7 +37,7 @@ export function ScoringCard({ assignment }: { assignment: ScoringAssignment }) {
         label={translate(`myGames.scoring.${action}`)}
         disabled={!match.homeTeam || !match.awayTeam}
         disabledReason={translate('myGames.scoring.teamsUnknown')}
-        onPress={() => router.push(`/matches/${match.id}/console`)}
+        onPress={() => router.navigate(`/matches/${match.id}/console`)}
       />
     </Card>
   );

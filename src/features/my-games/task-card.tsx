@@ -18,7 +18,7 @@ export function TaskCard({ title, detail, icon, color, href }: TaskCardProps) {
       isFlush
       borderColor={color}
       aria-label={`${title}, ${detail}`}
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       style={styles.card}
     >
       <ListRow

@@ -25,7 +25,7 @@ export function EmailForm() {
     if (isPending) return;
     const email = values.email.trim();
     requestCode.mutate(email, {
-      onSuccess: () => router.push({ pathname: '/sign-in-code', params: { email } }),
+      onSuccess: () => router.navigate({ pathname: '/sign-in-code', params: { email } }),
       onError: (failure) => applyFieldErrors(failure, setError, ['email']),
     });
   });

@@ -27,7 +27,7 @@ export function NotScheduled({ tournament, tab }: NotScheduledProps) {
           ? {
               label: translate('tournament.actions.generateSchedule'),
               variant: 'secondary',
-              onPress: () => router.push(`/tournaments/${id}/schedule`),
+              onPress: () => router.navigate(`/tournaments/${id}/schedule`),
             }
           : undefined
       }

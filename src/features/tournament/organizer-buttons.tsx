@@ -21,7 +21,7 @@ export function OrganizerButtons({ tournament }: { tournament: Tournament }) {
         variant="overlay"
         icon="qr-code-outline"
         label={translate('tournament.actions.showInvite')}
-        onPress={() => router.push(`/tournaments/${id}/share`)}
+        onPress={() => router.navigate(`/tournaments/${id}/share`)}
       />
       <IconButton
         variant="overlay"
@@ -38,18 +38,18 @@ export function OrganizerButtons({ tournament }: { tournament: Tournament }) {
           status !== 'finished' && {
             label: translate('tournament.actions.edit'),
             icon: 'create-outline',
-            onPress: () => router.push(`/tournaments/${id}/edit`),
+            onPress: () => router.navigate(`/tournaments/${id}/edit`),
           },
           {
             label: translate('tournament.actions.teams'),
             icon: 'people-outline',
-            onPress: () => router.push(`/tournaments/${id}/teams`),
+            onPress: () => router.navigate(`/tournaments/${id}/teams`),
           },
           status === 'open' &&
             openSpots > 0 && {
               label: translate('tournament.actions.enrolOwnTeam'),
               icon: 'shirt-outline',
-              onPress: () => router.push(`/tournaments/${id}/enrol`),
+              onPress: () => router.navigate(`/tournaments/${id}/enrol`),
             },
           {
             label: translate('tournament.actions.cancel'),

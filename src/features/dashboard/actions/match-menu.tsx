@@ -51,7 +51,7 @@ function useMatchActions(match: Match) {
   const { startMatch } = useStartMatch(match);
   const { finaliseResult } = useFinaliseResult(match);
   const createOpener = (type: MatchDialogType) => () => openDialog({ type, matchId: match.id });
-  const openReview = () => router.push(`/matches/${match.id}/review`);
+  const openReview = () => router.navigate(`/matches/${match.id}/review`);
   const opensConsole = isOwnMatch && status === 'live';
   const isOrganizerScoring = isOwnMatch || !match.scorer;
   const unknownTeamsOverride = !hasBothTeams(match) && {
@@ -71,7 +71,7 @@ function useMatchActions(match: Match) {
       icon: opensConsole ? 'hand-left-outline' : 'eye-outline',
       label: translate(`dashboard.actions.${opensConsole ? 'openConsole' : 'viewMatch'}`),
       onPress: () =>
-        router.push(opensConsole ? `/matches/${match.id}/console` : `/matches/${match.id}`),
+        router.navigate(opensConsole ? `/matches/${match.id}/console` : `/matches/${match.id}`),
     },
     enterResult: {
       icon: 'create-outline',

@@ -37,7 +37,7 @@ export function TournamentMenu() {
         {
           icon: 'share-outline',
           label: translate('dashboard.scorer.shareInvite'),
-          onPress: () => router.push(`/tournaments/${tournament.id}/share`),
+          onPress: () => router.navigate(`/tournaments/${tournament.id}/share`),
         },
         isRunning && {
           icon: 'exit-outline',

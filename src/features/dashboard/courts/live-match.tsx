@@ -55,7 +55,7 @@ export function LiveMatch({ match, now }: TileMatchProps) {
           label={translate('dashboard.actions.openConsole')}
           size="small"
           style={styles.button}
-          onPress={() => router.push(`/matches/${match.id}/console`)}
+          onPress={() => router.navigate(`/matches/${match.id}/console`)}
         />
       )}
     </>

@@ -33,7 +33,7 @@ export function BracketCard({ match, ownTeamIds, style }: BracketCardProps) {
     <Card
       aria-label={[getStageName(match), describeMatch(match, snapshot), progress].join(', ')}
       borderColor={isLive ? 'live' : 'border'}
-      onPress={() => router.push(`/matches/${match.id}`)}
+      onPress={() => router.navigate(`/matches/${match.id}`)}
       style={[styles.card, style]}
     >
       <Text variant="caption" color="textSecondary" numberOfLines={1}>

@@ -44,7 +44,7 @@ export function OwnTeam({ tournament, ownEnrolments }: OwnTeamProps) {
             title={translate(
               `tournament.ownTeam.${tournament.status === 'open' ? 'manage' : 'changePlayers'}`,
             )}
-            onPress={() => router.push(`/tournaments/${tournament.id}/enrol`)}
+            onPress={() => router.navigate(`/tournaments/${tournament.id}/enrol`)}
           />
         )}
       </ListCard>
@@ -71,7 +71,7 @@ export function IneligibleNotice({ tournament, ownEnrolments }: OwnTeamProps) {
         variant="secondary"
         size="small"
         label={translate('tournament.ownTeam.reviewPlayers')}
-        onPress={() => router.push(`/tournaments/${tournament.id}/enrol`)}
+        onPress={() => router.navigate(`/tournaments/${tournament.id}/enrol`)}
       />
     </Notice>
   );
