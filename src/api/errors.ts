@@ -37,6 +37,16 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Returns the fields that a 422 names, and none for any other thrown value. */
+export function getFieldErrors(error: unknown): FieldError[] {
+  return error instanceof ApiError ? error.fields : [];
+}
+
+/** True for a 409, which means that the screen shows outdated data. */
+export function isConflict(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 409;
+}
+
 /** Returns the sentence to show a user for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return translate(`errors.codes.${error.code}`);

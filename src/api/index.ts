@@ -1,7 +1,14 @@
 export { ApiContext, SocketContext, useApi, useSocket } from './api-context';
 export { computeBackoffMs } from './backoff';
 export { createApiClient, unwrap, type ApiClient } from './client';
-export { ApiError, getErrorMessage, hasErrorCode, NetworkError } from './errors';
+export {
+  ApiError,
+  getErrorMessage,
+  getFieldErrors,
+  hasErrorCode,
+  isConflict,
+  NetworkError,
+} from './errors';
 export {
   createSocketClient,
   type Room,

@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 
-import { ApiError } from '@/api';
+import { ApiError, getErrorMessage } from '@/api';
 import { translateFieldError } from '@/i18n';
 
 /**
@@ -19,6 +19,16 @@ export function applyFieldErrors<Values extends FieldValues>(
       setError(fieldName, { type: 'server', message: translateFieldError(fieldError) });
     return fieldError !== undefined;
   });
+}
+
+/** Like `applyFieldErrors`, and shows an error that names none of them as the form's root error. */
+export function applyFormError<Values extends FieldValues>(
+  error: unknown,
+  setError: UseFormSetError<Values>,
+  fieldNames: readonly FieldPath<Values>[],
+) {
+  if (applyFieldErrors(error, setError, fieldNames).length > 0) return;
+  setError('root', { message: getErrorMessage(error) });
 }
 
 /** A react-hook-form `validate` rule that counts as the server does: code points after trimming. */
