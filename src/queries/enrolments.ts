@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { ApiError, unwrap, useApi, type Enrolment, type EnrolmentInput } from '@/api';
+import { isConflict, unwrap, useApi, type Enrolment, type EnrolmentInput } from '@/api';
 
 import { queryKeys } from './keys';
 
@@ -60,8 +60,7 @@ function useEnrolmentMutation<Variables, Result>(
       invalidateDependents();
     },
     onError(error) {
-      // A conflict means that the screen shows outdated enrolments.
-      if (error instanceof ApiError && error.status === 409) invalidateDependents();
+      if (isConflict(error)) invalidateDependents();
     },
   });
 }

@@ -1,6 +1,6 @@
 import type { FieldPath, FieldValues, UseFormSetError } from 'react-hook-form';
 
-import { ApiError, getErrorMessage } from '@/api';
+import { getErrorMessage, getFieldErrors } from '@/api';
 import { translateFieldError } from '@/i18n';
 
 /**
@@ -12,7 +12,7 @@ export function applyFieldErrors<Values extends FieldValues>(
   setError: UseFormSetError<Values>,
   fieldNames: readonly FieldPath<Values>[],
 ): FieldPath<Values>[] {
-  const fieldErrors = error instanceof ApiError ? error.fields : [];
+  const fieldErrors = getFieldErrors(error);
   return fieldNames.filter((fieldName) => {
     const fieldError = fieldErrors.find(({ name }) => name === fieldName);
     if (fieldError)

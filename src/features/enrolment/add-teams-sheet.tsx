@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError, getErrorMessage, type FieldError, type Tournament } from '@/api';
+import { getErrorMessage, getFieldErrors, type FieldError, type Tournament } from '@/api';
 import { Button, Sheet, showToast, TextField } from '@/components/ui';
 import { translate, translateFieldError } from '@/i18n';
 import { useAddOrganizerTeamsMutation } from '@/queries/enrolments';
@@ -16,7 +16,7 @@ function describeFieldError(fieldError: FieldError): string {
 }
 
 function describeError(error: Error): string {
-  const fieldErrors = error instanceof ApiError ? error.fields : [];
+  const fieldErrors = getFieldErrors(error);
   if (fieldErrors.length === 0) return getErrorMessage(error);
   return [...new Set(fieldErrors.map(describeFieldError))].join('\n');
 }

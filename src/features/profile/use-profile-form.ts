@@ -1,8 +1,8 @@
 import { useForm } from 'react-hook-form';
 
-import { getErrorMessage, type Gender, type Profile } from '@/api';
+import type { Gender, Profile } from '@/api';
 import { useUpdateProfileMutation } from '@/queries/account';
-import { applyFieldErrors } from '@/queries/form-errors';
+import { applyFormError } from '@/queries/form-errors';
 
 export interface ProfileFormValues {
   displayName: string;
@@ -19,8 +19,7 @@ export function useProfileForm(profile?: Profile) {
   const updateProfile = useUpdateProfileMutation();
 
   function showSaveError(error: unknown) {
-    const fieldNames = applyFieldErrors(error, setError, ['displayName', 'birthDate', 'gender']);
-    if (fieldNames.length === 0) setError('root', { message: getErrorMessage(error) });
+    applyFormError(error, setError, ['displayName', 'birthDate', 'gender']);
   }
 
   const saveProfile = handleSubmit(({ displayName, birthDate, gender }) => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError, getErrorMessage, hasErrorCode } from '@/api';
+import { getErrorMessage, getFieldErrors, hasErrorCode } from '@/api';
 import { useDevice } from '@/device';
 import { translate, translateFieldError } from '@/i18n';
 import { useDeleteLogoMutation, useUploadLogoMutation } from '@/queries/teams';
@@ -8,7 +8,7 @@ import { useDeleteLogoMutation, useUploadLogoMutation } from '@/queries/teams';
 const MAX_LOGO_BYTE_COUNT = 10 * 1024 * 1024;
 
 function getLogoErrorMessage(error: unknown): string {
-  const fieldError = error instanceof ApiError ? error.fields[0] : undefined;
+  const [fieldError] = getFieldErrors(error);
   if (fieldError) return translateFieldError(fieldError);
   if (hasErrorCode(error, 'body_too_large')) return translate('errors.fields.image_too_large');
   return getErrorMessage(error);

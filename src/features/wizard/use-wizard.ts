@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError, type Tournament, type TournamentInput } from '@/api';
+import { getFieldErrors, type Tournament, type TournamentInput } from '@/api';
 import { translateFieldError } from '@/i18n';
 
 import type { WizardProgress } from './draft-store';
@@ -17,7 +17,7 @@ export interface WizardOptions {
 }
 
 function toWizardErrors(error: unknown): WizardErrors {
-  const fieldErrors = error instanceof ApiError ? error.fields : [];
+  const fieldErrors = getFieldErrors(error);
   return Object.fromEntries(
     fieldErrors.map((fieldError) => [
       // An error on one entry of the list, such as `courtIds.2`, shows on the list.

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { getErrorMessage, type Facility, type Surface } from '@/api';
+import type { Facility, Surface } from '@/api';
 import {
   Button,
   Field,
@@ -15,7 +15,7 @@ import {
 import { isInRange } from '@/components/volleyball/pool-format';
 import type { Coordinate } from '@/device';
 import { translate } from '@/i18n';
-import { applyFieldErrors, validateName, validateTextLength } from '@/queries/form-errors';
+import { applyFormError, validateName, validateTextLength } from '@/queries/form-errors';
 import { useAddFacilityMutation } from '@/queries/places';
 
 import { MAX_COURT_COUNT } from '../validation';
@@ -67,10 +67,7 @@ export function AddVenueSheet(props: AddVenueSheetProps) {
       { ...values, ...position.coordinate, courtCount },
       {
         onSuccess: onAdd,
-        onError(error) {
-          const fieldNames = applyFieldErrors(error, setError, ['name', 'address', 'courtCount']);
-          if (fieldNames.length === 0) setError('root', { message: getErrorMessage(error) });
-        },
+        onError: (error) => applyFormError(error, setError, ['name', 'address', 'courtCount']),
       },
     );
   });
