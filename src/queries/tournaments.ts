@@ -65,45 +65,44 @@ export function useTournamentQuery(tournamentId: string) {
   });
 }
 
+function useStoredTournamentMutation<Variables = void>(
+  sendRequest: (variables: Variables) => Promise<{ data?: Tournament }>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables: Variables) => unwrap(sendRequest(variables)),
+    onSuccess: (tournament) => storeTournament(queryClient, tournament),
+  });
+}
+
 /** Creates a draft. Retries that carry the same `requestId` make one tournament. */
 export function usePublishTournamentMutation() {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ requestId, input }: { requestId: string; input: TournamentInput }) =>
-      unwrap(api.POST('/tournaments', { params: { query: { requestId } }, body: input })),
-    onSuccess: (tournament) => storeTournament(queryClient, tournament),
-  });
+  return useStoredTournamentMutation(
+    ({ requestId, input }: { requestId: string; input: TournamentInput }) =>
+      api.POST('/tournaments', { params: { query: { requestId } }, body: input }),
+  );
 }
 
 export function useUpdateTournamentMutation(tournamentId: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (body: TournamentInput) =>
-      unwrap(api.PUT('/tournaments/{tournamentId}', { ...toPathParams(tournamentId), body })),
-    onSuccess: (tournament) => storeTournament(queryClient, tournament),
-  });
+  return useStoredTournamentMutation((body: TournamentInput) =>
+    api.PUT('/tournaments/{tournamentId}', { ...toPathParams(tournamentId), body }),
+  );
 }
 
 export function useOpenEnrolmentMutation(tournamentId: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () =>
-      unwrap(api.POST('/tournaments/{tournamentId}/open-enrolment', toPathParams(tournamentId))),
-    onSuccess: (tournament) => storeTournament(queryClient, tournament),
-  });
+  return useStoredTournamentMutation(() =>
+    api.POST('/tournaments/{tournamentId}/open-enrolment', toPathParams(tournamentId)),
+  );
 }
 
 export function useCancelTournamentMutation(tournamentId: string) {
   const api = useApi();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: () =>
-      unwrap(api.POST('/tournaments/{tournamentId}/cancel', toPathParams(tournamentId))),
-    onSuccess: (tournament) => storeTournament(queryClient, tournament),
-  });
+  return useStoredTournamentMutation(() =>
+    api.POST('/tournaments/{tournamentId}/cancel', toPathParams(tournamentId)),
+  );
 }
 
 export function useDeleteTournamentMutation(tournamentId: string) {
