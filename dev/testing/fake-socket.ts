@@ -1,8 +1,6 @@
 import type { ClientMessage, ServerMessage } from '@/api';
 import type { OpenSocket, SocketHandlers } from '@/device';
 
-export type FakeSocket = ReturnType<typeof createFakeSocket>;
-
 /** The server's end of the socket. A connection stays pending until `accept` is called. */
 export function createFakeSocket() {
   const tokens: string[] = [];

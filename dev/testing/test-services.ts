@@ -8,7 +8,7 @@ import { createFakeAdapters, createFakeConnectivity } from './fake-adapters';
 import { createFakeApi, type FakeApi } from './fake-api';
 import { createFakeSocket } from './fake-socket';
 
-export const TEST_TOKEN = 'test-token';
+const TEST_TOKEN = 'test-token';
 
 export interface TestServicesOptions {
   api?: FakeApi;

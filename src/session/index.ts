@@ -1,3 +1,3 @@
 export { recordRedirectPaths } from './redirect-path';
-export { SessionContext, useAccount, useSession, useSessionStore } from './session-context';
-export { createSessionStore, type SessionStore } from './session-store';
+export { SessionContext, useAccount, useSession } from './session-context';
+export { createSessionStore } from './session-store';
