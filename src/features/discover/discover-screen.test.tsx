@@ -7,10 +7,11 @@ import {
   renderScreen,
   type FakeApi,
 } from '@dev/testing';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { City, TournamentSummary } from '@/api';
 import type { LocationAdapter } from '@/device';
+import { pressControl } from '@dev/testing/interactions';
 
 import { DiscoverScreen } from './discover-screen';
 
@@ -37,10 +38,6 @@ function renderDiscover(api: FakeApi, location: Partial<LocationAdapter> = {}) {
 
 const getLastSearch = (api: FakeApi) => api.getRequests('GET', '/tournaments').at(-1)?.query;
 
-async function pressControl(role: string, name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 describe('the search area', () => {
   test('is 50 km around the position, rounded to about a kilometre', async () => {
     const api = createApi();
@@ -59,7 +56,7 @@ describe('the search area', () => {
     await screen.findByText(/uses your rough location/);
     expect(adapters.location.requestPermission).not.toHaveBeenCalled();
 
-    await pressControl('button', 'Use my location');
+    await pressControl('Use my location');
 
     expect(await screen.findByText(TOURNAMENT_NAME)).toBeOnTheScreen();
   });
@@ -68,9 +65,9 @@ describe('the search area', () => {
     const api = createApi();
     await renderDiscover(api, { getPermission: async () => 'denied' });
 
-    await pressControl('button', 'Type a city');
+    await pressControl('Type a city');
     fireEvent.changeText(screen.getByLabelText('City'), 'milano');
-    await pressControl('button', /Milan/);
+    await pressControl(/Milan/);
 
     await screen.findByText(TOURNAMENT_NAME);
     expect(getLastSearch(api)).toMatchObject({ lat: '45.46', lng: '9.19' });
@@ -81,7 +78,7 @@ describe('the search area', () => {
       getPermission: async () => 'denied',
     });
 
-    await pressControl('button', 'Create');
+    await pressControl('Create');
 
     expect(getPathname()).toBe('/tournaments/new');
   });
@@ -89,7 +86,7 @@ describe('the search area', () => {
   test('is asked for again when the phone has no position', async () => {
     await renderDiscover(createApi(), { getPosition: () => Promise.reject(new Error('No fix')) });
 
-    await pressControl('button', 'Use my location');
+    await pressControl('Use my location');
 
     expect(await screen.findByText(/We couldn’t find your position/)).toBeOnTheScreen();
   });
@@ -103,9 +100,9 @@ describe('the search area', () => {
 
   test('stays on a chosen city although the position is known', async () => {
     const { setOnline } = await renderDiscover(createApi());
-    await pressControl('button', /Change where to look/);
+    await pressControl(/Change where to look/);
     fireEvent.changeText(screen.getByLabelText('City'), 'milano');
-    await pressControl('button', /Milan/);
+    await pressControl(/Milan/);
 
     await act(async () => setOnline(false));
     await act(async () => setOnline(true));
@@ -119,13 +116,13 @@ describe('the results', () => {
     const api = createApi();
     await renderDiscover(api);
 
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Beach 3v3');
-    await pressControl('button', /^Age category/);
-    await pressControl('radio', 'U18');
-    await pressControl('radio', 'Without');
-    await pressControl('switch', /Open spots/);
-    await pressControl('button', 'Show tournaments');
+    await pressControl('Filters');
+    await pressControl('Beach 3v3', 'checkbox');
+    await pressControl(/^Age category/);
+    await pressControl('U18', 'radio');
+    await pressControl('Without', 'radio');
+    await pressControl(/Open spots/, 'switch');
+    await pressControl('Show tournaments');
 
     await screen.findByText(TOURNAMENT_NAME);
     expect(getLastSearch(api)).toMatchObject({
@@ -142,8 +139,8 @@ describe('the results', () => {
     }));
     await renderDiscover(api);
 
-    await pressControl('checkbox', 'Indoor');
-    await pressControl('button', 'Clear the filters');
+    await pressControl('Indoor', 'checkbox');
+    await pressControl('Clear the filters');
 
     expect(await screen.findByText(TOURNAMENT_NAME)).toBeOnTheScreen();
   });
@@ -178,9 +175,9 @@ describe('the map', () => {
     );
     const { getPathname } = await renderDiscover(api);
 
-    await pressControl('tab', 'Map');
-    await pressControl('button', '2 tournaments at Bagno 26');
-    await pressControl('button', /Autumn Cup/);
+    await pressControl('Map', 'tab');
+    await pressControl('2 tournaments at Bagno 26');
+    await pressControl(/Autumn Cup/);
 
     await waitFor(() => expect(getPathname()).toBe('/tournaments/tournament-2'));
   });

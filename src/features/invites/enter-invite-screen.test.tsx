@@ -5,22 +5,21 @@ import {
   createFakeApi,
   renderScreen,
 } from '@dev/testing';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressControl } from '@dev/testing/interactions';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { EnterInviteScreen } from './enter-invite-screen';
 
 const CODE = 'K7M2QX9PDA';
 const NOT_FOUND = buildErrorResponse(404, 'invite_not_found');
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-
 async function submitText(text: string) {
   fireEvent.changeText(screen.getByLabelText('Code or link'), text);
-  await pressButton('Open invite');
+  await pressControl('Open invite');
 }
 
 async function scanText(text: string) {
-  await pressButton('Scan a QR code');
+  await pressControl('Scan a QR code');
   fireEvent(await screen.findByTestId('scanner'), 'scan', text);
 }
 
@@ -70,7 +69,7 @@ test('opens a pasted message in one tap', async () => {
     adapters: { clipboard: { ...createFakeAdapters().clipboard, readText } },
   });
 
-  await pressButton('Paste');
+  await pressControl('Paste');
 
   expect(getPathname()).toBe(`/team-invite/${CODE}`);
 });
@@ -99,8 +98,8 @@ test('leads to the system settings when the camera is blocked', async () => {
     },
   });
 
-  await pressButton('Scan a QR code');
-  await pressButton('Open settings');
+  await pressControl('Scan a QR code');
+  await pressControl('Open settings');
 
   expect(adapters.openSettings).toHaveBeenCalled();
 });

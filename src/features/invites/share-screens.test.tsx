@@ -1,4 +1,5 @@
 import { buildErrorResponse, buildTournament, createFakeApi, renderScreen } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { ShareTeamScreen, ShareTournamentScreen } from './share-screens';
@@ -7,8 +8,6 @@ const INVITE_PATH = '/tournaments/{tournamentId}/invite';
 
 const buildInvite = (code: string) => ({ code, url: `https://sideout.example/invite/${code}` });
 const INVITE = buildInvite('K7M2QX9PDA');
-
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 async function renderShareTournament() {
   const api = createFakeApi()
@@ -21,7 +20,7 @@ async function renderShareTournament() {
 }
 
 async function confirmRegeneration() {
-  await pressButton('Make a new link');
+  await pressControl('Make a new link');
   const dialog = within(screen.getByLabelText('Make a new link for Riviera Summer Open?'));
   await userEvent.press(dialog.getByRole('button', { name: 'Make a new link' }));
 }
@@ -29,7 +28,7 @@ async function confirmRegeneration() {
 test('shares the link with the name, date and venue', async () => {
   const { adapters } = await renderShareTournament();
 
-  await pressButton('Share invite');
+  await pressControl('Share invite');
 
   expect(adapters.sharing.shareLink).toHaveBeenCalledWith({
     message: expect.stringMatching(
@@ -42,7 +41,7 @@ test('shares the link with the name, date and venue', async () => {
 test('copies the whole link', async () => {
   const { adapters } = await renderShareTournament();
 
-  await pressButton('Copy link');
+  await pressControl('Copy link');
 
   expect(adapters.clipboard.copyText).toHaveBeenCalledWith(INVITE.url);
 });
@@ -60,8 +59,8 @@ test('shows the new code after a confirmed regeneration', async () => {
 test('keeps the link when regeneration is declined', async () => {
   const { api } = await renderShareTournament();
 
-  await pressButton('Make a new link');
-  await pressButton('Keep this one');
+  await pressControl('Make a new link');
+  await pressControl('Keep this one');
 
   expect(api.getRequests('POST', INVITE_PATH)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { MatchDetail, MatchSnapshot } from '@/api';
 import {
@@ -8,6 +8,7 @@ import {
   createFakeApi,
   renderScreen,
 } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 
 import { ConfirmResultScreen } from './confirm-result-screen';
 
@@ -28,18 +29,16 @@ async function renderResult(roles: Partial<MatchDetail>, snapshot: Partial<Match
   return { ...rendered, getDecisions };
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-
 async function sendDispute(reason: string) {
-  await pressButton('Dispute');
+  await pressControl('Dispute');
   fireEvent.changeText(screen.getByLabelText('What went wrong?'), reason);
-  await pressButton('Send to organizer');
+  await pressControl('Send to organizer');
 }
 
 test('confirms the version of the score that the captain saw', async () => {
   const { getDecisions } = await renderResult(CONFIRMING_CAPTAIN);
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   expect(await screen.findByText('This result is final.')).toBeOnTheScreen();
   expect(getDecisions()).toEqual([{ action: 'confirm', expectedMatchVersion: 7 }]);
@@ -49,7 +48,7 @@ test('says so when the score changed before the confirmation arrived', async () 
   const { api } = await renderResult(CONFIRMING_CAPTAIN);
   api.on('POST', DECISION_PATH, buildErrorResponse(409, 'match_version_conflict'));
 
-  await pressButton('Confirm');
+  await pressControl('Confirm');
 
   expect(await screen.findByText(/score has just changed/)).toBeOnTheScreen();
 });
@@ -92,7 +91,7 @@ test('the other captain can dispute but not confirm', async () => {
 test('the organizer can finalise a result that a captain has yet to answer', async () => {
   const { getDecisions } = await renderResult({ isOrganizer: true });
 
-  await pressButton('Make it final');
+  await pressControl('Make it final');
 
   await waitFor(() =>
     expect(getDecisions()).toEqual([{ action: 'finalise', expectedMatchVersion: 7 }]),

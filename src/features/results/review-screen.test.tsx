@@ -1,8 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Decision, MatchSnapshot, RejectedLog } from '@/api';
 import { parseEvents } from '@dev/cases/event-notation';
 import { buildEndedMatch, buildMatchDetail, createFakeApi, renderScreen } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 
 import { ReviewScreen } from './review-screen';
 
@@ -58,8 +59,6 @@ async function renderReview({ snapshot, isOrganizer = true }: ReviewOptions = {}
   return { getDecisions: () => api.getRequests('POST', DECISION_PATH).map(({ body }) => body) };
 }
 
-const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
-
 test('says whose captain disputed, and when in venue time', async () => {
   await renderReview();
 
@@ -76,8 +75,8 @@ test('shows an undone point and its undo, with their times', async () => {
 test('upholds the submitted score', async () => {
   const { getDecisions } = await renderReview();
 
-  await pressButton('Uphold 2–0');
-  await pressButton('Uphold the result');
+  await pressControl('Uphold 2–0');
+  await pressControl('Uphold the result');
 
   await waitFor(() => expect(getDecisions()).toEqual([{ action: 'resolve' }]));
 });
@@ -85,9 +84,9 @@ test('upholds the submitted score', async () => {
 test('resolves with a changed score', async () => {
   const { getDecisions } = await renderReview();
 
-  await pressButton('Set the score');
+  await pressControl('Set the score');
   fireEvent.changeText(screen.getByLabelText('Set 2, Net Gains'), '19');
-  await pressButton('Make it final');
+  await pressControl('Make it final');
 
   const setScores = [
     { home: 21, away: 18 },
@@ -101,20 +100,20 @@ test.each([
   ['a typed note', 'Note for the captains (optional)', 'Checked with both teams'],
 ])('asks before closing the sheet with %s', async (_description, label, text) => {
   await renderReview();
-  await pressButton('Set the score');
+  await pressControl('Set the score');
   fireEvent.changeText(screen.getByLabelText(label), text);
 
-  await pressButton('Close');
-  await pressButton('Keep editing');
+  await pressControl('Close');
+  await pressControl('Keep editing');
 
   expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
 });
 
 test('closes an unchanged sheet without asking', async () => {
   await renderReview();
-  await pressButton('Set the score');
+  await pressControl('Set the score');
 
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.queryByLabelText('Set 2, Net Gains')).not.toBeOnTheScreen();
 });
@@ -122,8 +121,8 @@ test('closes an unchanged sheet without asking', async () => {
 test('takes the score of a rejected log', async () => {
   const { getDecisions } = await renderReview();
 
-  await pressButton('Use this score');
-  await pressButton('Make it final');
+  await pressControl('Use this score');
+  await pressControl('Make it final');
 
   await waitFor(() =>
     expect(getDecisions()).toEqual([{ action: 'resolve', setScores: REJECTED_LOG.setScores }]),
@@ -133,8 +132,8 @@ test('takes the score of a rejected log', async () => {
 test('needs a reason to replace a final result', async () => {
   const { getDecisions } = await renderReview({ snapshot: { status: 'final' } });
 
-  await pressButton('Use this score');
-  await pressButton('Make it final');
+  await pressControl('Use this score');
+  await pressControl('Make it final');
 
   expect(await screen.findByRole('alert')).toBeOnTheScreen();
   expect(getDecisions()).toEqual([]);

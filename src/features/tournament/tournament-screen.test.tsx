@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildErrorResponse, buildTournament, renderScreen } from '@dev/testing';
+import { pressControl } from '@dev/testing/interactions';
 import { buildEnrolment } from '@dev/testing/schedule-builders';
 import { createTournamentApi, type TournamentData } from '@dev/testing/tournament-api';
 
@@ -15,14 +16,10 @@ async function renderTournament(data: TournamentData = {}) {
   return { ...result, api };
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('for a player', () => {
   it('leads to enrolment', async () => {
     const { getPathname } = await renderTournament();
-    pressButton('Enrol');
+    await pressControl('Enrol');
     expect(getPathname()).toBe('/tournaments/tournament-1/enrol');
   });
 
@@ -85,7 +82,7 @@ describe('for the organizer', () => {
     api.on('POST', '/tournaments/{tournamentId}/open-enrolment', opened);
     api.on('GET', '/tournaments/{tournamentId}', opened);
 
-    pressButton('Open enrolment');
+    await pressControl('Open enrolment');
 
     expect(await screen.findByRole('button', { name: 'Share invite' })).toBeOnTheScreen();
   });
@@ -94,10 +91,10 @@ describe('for the organizer', () => {
     const { api, getPathname } = await renderTournament({ tournament: draft });
     api.on('DELETE', '/tournaments/{tournamentId}');
 
-    pressButton('More actions');
-    pressButton('Delete draft');
+    await pressControl('More actions');
+    await pressControl('Delete draft');
     await screen.findByText('Delete Riviera Summer Open?');
-    pressButton('Delete draft');
+    await pressControl('Delete draft');
 
     await waitFor(() => expect(getPathname()).toBe('/my-games'));
   });
@@ -105,17 +102,17 @@ describe('for the organizer', () => {
   it('shows why a cancellation failed', async () => {
     await renderTournament({ tournament: draft });
 
-    pressButton('More actions');
-    pressButton('Cancel tournament');
+    await pressControl('More actions');
+    await pressControl('Cancel tournament');
     await screen.findByText('Cancel Riviera Summer Open?');
-    pressButton('Cancel tournament');
+    await pressControl('Cancel tournament');
 
     expect(await screen.findByText(/can’t reach Sideout/)).toBeOnTheScreen();
   });
 
   it('cannot delete a tournament that is open', async () => {
     await renderTournament({ tournament: buildTournament({ isOrganizer: true }) });
-    pressButton('More actions');
+    await pressControl('More actions');
     expect(screen.queryByRole('button', { name: 'Delete draft' })).toBeNull();
   });
 });
