@@ -80,10 +80,13 @@ export function formatVenueDay(timestamp: string, now: number = Date.now()): str
   return formatRelativeDate(getVenueDate(timestamp), venueToday);
 }
 
+export function isVenueToday(timestamp: string, now: number = Date.now()): boolean {
+  return getVenueDate(timestamp) === getVenueDate(toVenueTimestamp(now, timestamp));
+}
+
 /** "15:00" on the venue's current day, otherwise "Sat 15:00". */
 export function formatVenueStart(timestamp: string, now: number = Date.now()): string {
-  const isToday = getVenueDate(timestamp) === getVenueDate(toVenueTimestamp(now, timestamp));
-  return moment.parseZone(timestamp).format(isToday ? 'HH:mm' : 'ddd HH:mm');
+  return moment.parseZone(timestamp).format(isVenueToday(timestamp, now) ? 'HH:mm' : 'ddd HH:mm');
 }
 
 /** "20 s", "38 min", "1 h 10 min" or "3 days". Negative values count as zero. */

@@ -4,9 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { Match } from '@/api';
 import { ListRow, Text, useNow } from '@/components/ui';
 import { getMatchName } from '@/components/volleyball';
-import { formatVenueDay, formatVenueTime, joinDetails } from '@/i18n';
-
-import { isVenueToday } from './match-start';
+import { formatVenueDay, formatVenueTime, isVenueToday, joinDetails } from '@/i18n';
 
 interface MatchRowProps {
   match: Match;
@@ -16,7 +14,7 @@ interface MatchRowProps {
 
 export function MatchRow({ match, note, href }: MatchRowProps) {
   const now = useNow(60_000);
-  const day = !isVenueToday(match, now) && formatVenueDay(match.scheduledAt, now);
+  const day = !isVenueToday(match.scheduledAt, now) && formatVenueDay(match.scheduledAt, now);
   return (
     <ListRow
       leading={

@@ -4,16 +4,21 @@ import { StyleSheet } from 'react-native';
 import type { Match } from '@/api';
 import { Card, Column, Row, Text, useNow } from '@/components/ui';
 import { getMatchName, getStageName, TeamScoreRows } from '@/components/volleyball';
-import { formatDuration, formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
+import {
+  formatDuration,
+  formatVenueDay,
+  formatVenueTime,
+  isVenueToday,
+  joinDetails,
+  translate,
+} from '@/i18n';
 import { colors, spacing } from '@/theme';
-
-import { isVenueToday } from './match-start';
 
 const MINUTE_MS = 60_000;
 
 function describeWait(match: Match, now: number): string {
   if (match.snapshot.status === 'live') return translate('myGames.nextMatch.live');
-  if (!isVenueToday(match, now)) return formatVenueDay(match.scheduledAt, now);
+  if (!isVenueToday(match.scheduledAt, now)) return formatVenueDay(match.scheduledAt, now);
   const waitMs = Date.parse(match.scheduledAt) - now;
   if (waitMs < MINUTE_MS) return translate('myGames.nextMatch.due');
   return translate('myGames.nextMatch.startsIn', { duration: formatDuration(waitMs) });

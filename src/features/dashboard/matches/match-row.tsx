@@ -3,7 +3,14 @@ import { StyleSheet } from 'react-native';
 import type { Match, MatchSnapshot } from '@/api';
 import { Button, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { describeMatch, getMatchName, getStageName, getStatusName } from '@/components/volleyball';
-import { formatSetScores, formatVenueDay, formatVenueTime, joinDetails, translate } from '@/i18n';
+import {
+  formatSetScores,
+  formatVenueDay,
+  formatVenueTime,
+  isVenueToday,
+  joinDetails,
+  translate,
+} from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { spacing, useLayout } from '@/theme';
 
@@ -26,7 +33,7 @@ export function MatchRow({ match }: { match: Match }) {
   const hasAssignButton = isWide && isScheduled && !match.scorer && hasOtherScorers;
   const courtLabel = courts.find(({ id }) => id === match.court.id)?.label;
   const openMenu = () => openDialog({ type: 'matchMenu', matchId: match.id });
-  const day = formatVenueDay(match.scheduledAt);
+  const day = !isVenueToday(match.scheduledAt) && formatVenueDay(match.scheduledAt);
 
   return (
     <Row gap="none">
@@ -43,7 +50,7 @@ export function MatchRow({ match }: { match: Match }) {
           <Text>{hasResult ? formatResult(match, snapshot) : getMatchName(match)}</Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {joinDetails(
-              day !== translate('common.today') && day,
+              day,
               courtLabel,
               getStageName(match),
               !hasResult && match.scorer?.displayName,
