@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Enrolment, Schedule } from '@/api';
 import { buildMatch, buildSnapshot, buildTournament, renderScreen } from '@dev/testing';
@@ -100,6 +101,19 @@ describe('Matches', () => {
 
     expect(screen.queryByText('Block Party')).toBeNull();
     expect(screen.getByText('Reef Sharks')).toBeOnTheScreen();
+  });
+
+  it('opens one screen on a double tap, so one Back returns', async () => {
+    const { getPathname } = await renderTab('Matches', schedule);
+    const card = await screen.findByRole('button', { name: /Block Party v Dig Deep/ });
+    act(() => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    await act(async () => router.back());
+
+    expect(getPathname()).toBe('/screen-under-test');
   });
 
   it('opens a match’s live view', async () => {
