@@ -123,6 +123,7 @@ describe('the results', () => {
     await pressControl('Without', 'radio');
     await pressControl(/Open spots/, 'switch');
     await pressControl('Show tournaments');
+    await waitFor(() => expect(api.getRequests('GET', '/tournaments')).toHaveLength(2));
 
     await screen.findByText(TOURNAMENT_NAME);
     expect(getLastSearch(api)).toMatchObject({

@@ -71,7 +71,7 @@ test('opens a pasted message in one tap', async () => {
 
   await pressControl('Paste');
 
-  expect(getPathname()).toBe(`/team-invite/${CODE}`);
+  await waitFor(() => expect(getPathname()).toBe(`/team-invite/${CODE}`));
 });
 
 test('opens a scanned link', async () => {
