@@ -32,7 +32,7 @@ async function captureScoreboard(page: Page, state: string) {
     await page.screenshot({ path: `screenshots/console/${state}.${name}.png` });
   }
   await page.setViewportSize(PHONE_VIEWPORT);
-  await captureScreen(page, `console/${state}`);
+  await captureScreen(page, `console/${state}`, { hasFontScaling: false });
 }
 
 async function captureWhenVisible(page: Page, text: string | RegExp, state: string) {
@@ -76,7 +76,8 @@ test('console: from the first serve to the result', async ({ openDevice }) => {
   await tapEvents(page, 'H');
   await captureScoreboard(page, 'match-won');
   await page.getByRole('button', { name: 'Leave scoring' }).click();
-  await captureWhenVisible(page, 'Send the result first?', 'leave-unsent');
+  await expect(page.getByText('Send the result first?')).toBeVisible();
+  await captureScoreboard(page, 'leave-unsent');
   await page.getByRole('button', { name: 'Keep scoring' }).click();
 
   await tapEvents(page, 'E');
@@ -101,7 +102,8 @@ test('console: set won offline, leaving, and a failed write', async ({ openDevic
   await captureScoreboard(page, 'set-won');
 
   await page.getByRole('button', { name: 'Leave scoring' }).click();
-  await captureWhenVisible(page, 'Leave this match?', 'leave');
+  await expect(page.getByText('Leave this match?')).toBeVisible();
+  await captureScoreboard(page, 'leave');
   await page.getByRole('button', { name: 'Keep scoring' }).click();
 
   await page.evaluate(() => {

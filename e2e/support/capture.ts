@@ -12,11 +12,12 @@ import {
 } from './environment';
 import { runWithLargeText } from './large-text';
 
+/** `phone` is last, so that its layout has settled when the large-text variant reads font sizes. */
 const VIEWPORTS = {
-  phone: PHONE_VIEWPORT,
   small: SMALL_PHONE_VIEWPORT,
   tablet: TABLET_PORTRAIT_VIEWPORT,
   'tablet-landscape': TABLET_LANDSCAPE_VIEWPORT,
+  phone: PHONE_VIEWPORT,
 };
 
 /** The axe rules that mean the same on a phone; the rest concern HTML document structure. */
@@ -72,9 +73,10 @@ async function takeStableScreenshot(page: Page, filePath: string) {
 /**
  * Writes the current state to `screenshots/<name>.<variant>.png` at each size and with large text,
  * and reports missing roles and labels, low contrast and small targets. `name` is
- * `<feature>/<state>`.
+ * `<feature>/<state>`. Set `hasFontScaling` to false for a screen that disables font scaling,
+ * which the browser cannot detect.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, { hasFontScaling = true } = {}) {
   const getFilePath = (variant: string) =>
     path.join(ROOT_DIRECTORY, `screenshots/${name}.${variant}.png`);
   const originalViewport = page.viewportSize() ?? PHONE_VIEWPORT;
@@ -82,8 +84,10 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     await takeStableScreenshot(page, getFilePath(viewportName));
   }
+  if (hasFontScaling) {
+    await runWithLargeText(page, () => takeStableScreenshot(page, getFilePath('large-text')));
+  }
   await page.setViewportSize(originalViewport);
-  await runWithLargeText(page, () => takeStableScreenshot(page, getFilePath('large-text')));
   const violations = [...(await findAxeViolations(page)), ...(await findSmallTargets(page))];
   expect.soft(violations, `accessibility of ${name}`).toEqual([]);
 }
