@@ -7,8 +7,8 @@ import { formatScore, formatVenueTime, joinDetails, translate } from '@/i18n';
 import { countSetsWon, getOpponent } from '@/scoring/rules/sets';
 import { useLayout } from '@/theme';
 
-import { getSideName, getSideTeam, getStageName } from './match-labels';
-import { TeamCrest } from './team-crest';
+import { getSideName, getStageName } from './match-labels';
+import { SideCrest } from './team-crest';
 
 type ResultCardProps = {
   match: Match;
@@ -31,7 +31,7 @@ export function ResultCard({ match, setScores, tag }: ResultCardProps) {
         </Text>
         {tag}
       </Row>
-      <Column gap="none">
+      <Column gap={isCompact ? 'xs' : 'none'}>
         <Row>
           <Crest match={match} side="home" />
           <Text
@@ -65,7 +65,7 @@ function getSideColor({ score, side }: SideProps) {
 function Crest({ match, side }: { match: Match; side: Side }) {
   return (
     <Column fill align="center">
-      <TeamCrest team={getSideTeam(match, side)} size={56} />
+      <SideCrest match={match} side={side} size={56} />
     </Column>
   );
 }

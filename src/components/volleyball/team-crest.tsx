@@ -2,16 +2,14 @@ import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TeamLabel } from '@/api';
+import type { Match, Side, TeamLabel } from '@/api';
 import { getInitials, Text } from '@/components/ui';
 import { useDevice } from '@/device';
 import { useSession } from '@/session';
-import { colors, crestColors, fontFamilies } from '@/theme';
+import { colors, fontFamilies } from '@/theme';
 
-function getCrestColor(teamId: string): string | undefined {
-  const checksum = Array.from(teamId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return crestColors[checksum % crestColors.length];
-}
+import { getCrestColor } from './crest-color';
+import { getSideTeam } from './match-labels';
 
 type TeamCrestProps = {
   /** Without a team, the crest is the dashed placeholder of an unfilled bracket slot. */
@@ -41,6 +39,16 @@ export function TeamCrest({ team, size = 26, color }: TeamCrestProps) {
       {team.logoPath && <Logo key={team.logoPath} logoPath={team.logoPath} />}
     </View>
   );
+}
+
+type SideCrestProps = Omit<TeamCrestProps, 'team'> & { match: Match; side: Side };
+
+/** The crest of one side of `match`, in a colour that differs from the other side's. */
+export function SideCrest({ match, side, size, color }: SideCrestProps) {
+  const team = getSideTeam(match, side);
+  const opponentId = side === 'away' ? match.homeTeam?.id : undefined;
+  const distinctColor = team && getCrestColor(team.id, opponentId);
+  return <TeamCrest team={team} size={size} color={color ?? distinctColor} />;
 }
 
 function Logo({ logoPath }: { logoPath: string }) {

@@ -8,7 +8,7 @@ import { colors, radii, spacing } from '@/theme';
 
 import { Mark } from './mark';
 import { getSideName, getSideTeam } from './match-labels';
-import { TeamCrest } from './team-crest';
+import { SideCrest } from './team-crest';
 
 const MAX_SPACIOUS_SET_COUNT = 3;
 
@@ -37,7 +37,7 @@ export function TeamScoreRows({ match, isCompact, ownTeamIds, hasSideColors }: T
         const isDimmed = !team || snapshot.winnerSide === getOpponent(side);
         return (
           <Row key={side} style={styles.row}>
-            <TeamCrest team={team} color={hasSideColors ? colors[side] : undefined} />
+            <SideCrest match={match} side={side} color={hasSideColors ? colors[side] : undefined} />
             <Text
               variant={isEmphasised ? 'bodyStrong' : 'body'}
               color={isDimmed ? 'textSecondary' : 'text'}

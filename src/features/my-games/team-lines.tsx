@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Match, SetScore } from '@/api';
 import { Column, Row, Text } from '@/components/ui';
-import { getSideName, getSideTeam, TeamCrest } from '@/components/volleyball';
+import { getSideName, SideCrest } from '@/components/volleyball';
 import { getOpponent, SIDES } from '@/scoring/rules/sets';
 
 /** Both teams with `setScores`, which on a scorer's phone can be ahead of the match's snapshot. */
@@ -11,7 +11,7 @@ export function TeamLines({ match, setScores }: { match: Match; setScores: SetSc
     <Column gap="sm">
       {SIDES.map((side) => (
         <Row key={side}>
-          <TeamCrest team={getSideTeam(match, side)} />
+          <SideCrest match={match} side={side} />
           <Text numberOfLines={1} style={styles.name}>
             {getSideName(match, side)}
           </Text>
