@@ -16,6 +16,7 @@ export const sizes = {
 export const durations = { normal: 220 } as const;
 
 const breakpoints = { compact: 360, tablet: 700, wide: 1000 } as const;
+const SHORT_WINDOW_HEIGHT = 500;
 
 /** Classifies the window, so split-screen and rotation are covered as well as the device size. */
 export function useLayout() {
@@ -26,5 +27,14 @@ export function useLayout() {
     isCompact: width < breakpoints.compact,
     isTablet: width >= breakpoints.tablet,
     isWide: width >= breakpoints.wide,
+    /** A phone in landscape, where the keyboard takes over half of the height. */
+    isShort: height < SHORT_WINDOW_HEIGHT,
   };
+}
+
+/** Returns how many phone-width cards fit side by side. */
+export function useCardColumnCount(): number {
+  const { isTablet, isWide } = useLayout();
+  if (isWide) return 3;
+  return isTablet ? 2 : 1;
 }

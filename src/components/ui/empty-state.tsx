@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   text: { width: '100%', maxWidth: 320 },
-  actions: { width: '100%', maxWidth: 240 },
+  actions: { minWidth: 240, maxWidth: '100%' },
 });

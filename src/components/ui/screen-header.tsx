@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { translate } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 import { IconButton } from './icon-button';
 import { Column, Row } from './stack';
@@ -19,6 +19,8 @@ export type ScreenHeaderProps = {
   subtitle?: ReactNode;
   /** A tab's root screen: a large title, no back button, and no bottom safe-area inset. */
   isTab?: boolean;
+  /** A multi-column screen: on a tablet it uses the whole width and has a large title. */
+  isWide?: boolean;
   headerRight?: ReactNode;
   /** Where Back leads when there is no history. Defaults to Discover. */
   fallbackHref?: Href;
@@ -31,13 +33,17 @@ export function ScreenHeader({
   preserveTitleCase,
   subtitle,
   isTab,
+  isWide,
   headerRight,
   fallbackHref,
   onBack,
 }: ScreenHeaderProps) {
   const goBack = useGoBack(fallbackHref);
+  const { isCompact, isTablet, isShort } = useLayout();
+  const isSpacious = isWide && isTablet && !isShort;
+  const regularVariant = isCompact && preserveTitleCase ? 'subheading' : 'heading';
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap="md" style={[styles.header, isSpacious && styles.spacious]}>
       {!isTab && (
         <IconButton
           icon="chevron-back"
@@ -48,7 +54,7 @@ export function ScreenHeader({
       <Column fill gap="none">
         <Text
           role="heading"
-          variant={isTab ? 'title' : 'heading'}
+          variant={isTab || isSpacious ? 'title' : regularVariant}
           preserveCase={preserveTitleCase}
           numberOfLines={subtitle ? 1 : 2}
         >
@@ -73,4 +79,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
+  spacious: { paddingVertical: spacing.screen },
 });

@@ -19,8 +19,6 @@ type ScreenProps = Partial<ScreenHeaderProps> & {
   onRefresh?: () => unknown;
   /** Set to false when the child is its own list or map; it then has no padding. */
   isScrollable?: boolean;
-  /** Uses a tablet's whole width, for multi-column layouts. */
-  isWide?: boolean;
   /** Lets the content reach the top and side edges, for artwork. It handles the top inset. */
   isFullBleed?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -35,7 +33,6 @@ export function Screen({
   floatingButton,
   onRefresh,
   isScrollable = true,
-  isWide,
   isFullBleed,
   scrollRef,
   children,
@@ -44,7 +41,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const refreshControl = useRefreshControl(onRefresh);
-  const column = [styles.column, isWide && styles.wideColumn];
+  const column = [styles.column, headerProps.isWide && styles.wideColumn];
   const bottomInset = headerProps.isTab || isKeyboardVisible ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
   const scrollPadding = contentInset + (floatingButton ? FLOATING_BUTTON_INSET : spacing.xl);

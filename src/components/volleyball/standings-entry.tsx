@@ -88,8 +88,8 @@ function describeEntry({ standing, isAdvancing, liveScore }: StandingsEntryProps
 
 export const columnStyles = StyleSheet.create({
   record: { minWidth: 30, textAlign: 'right' },
-  sets: { minWidth: 46, textAlign: 'right' },
-  rankPoints: { minWidth: 36, textAlign: 'right' },
+  sets: { minWidth: 48, textAlign: 'right' },
+  rankPoints: { minWidth: 38, textAlign: 'right' },
 });
 
 const styles = StyleSheet.create({

@@ -32,7 +32,12 @@ export function StandingsTable({ pool, schedule, ownTeamIds }: StandingsTablePro
         </Text>
         <Row aria-hidden gap="none">
           {(['record', 'sets', 'rankPoints'] as const).map((column) => (
-            <Text key={column} variant="label" color="textSecondary" style={columnStyles[column]}>
+            <Text
+              key={column}
+              variant="label"
+              color="textSecondary"
+              style={[columnStyles[column], styles.columnName]}
+            >
               {translate(`labels.standings.columns.${column}`)}
             </Text>
           ))}
@@ -89,4 +94,5 @@ export function StandingsLegend() {
 const styles = StyleSheet.create({
   header: { minHeight: 46, paddingHorizontal: spacing.lg },
   title: { flex: 1 },
+  columnName: { letterSpacing: 0 },
 });

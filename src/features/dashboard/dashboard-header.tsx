@@ -55,7 +55,7 @@ export function HeaderActions() {
 export function Statistics({ isInHeader = false }: { isInHeader?: boolean }) {
   const { tournament, schedule, matchesByStatus } = useDashboard();
   const { scheduled, live } = matchesByStatus;
-  const { isCompact } = useLayout();
+  const { isTablet } = useLayout();
   const now = useNow(CLOCK_INTERVAL_MS);
   const delayMs = scheduled[0] ? computeDelayMs(scheduled[0], now) : 0;
   const playedCount = schedule.matches.length - scheduled.length - live.length;
@@ -66,7 +66,7 @@ export function Statistics({ isInHeader = false }: { isInHeader?: boolean }) {
       <View style={[styles.cell, !isInHeader && styles.firstCell]}>
         <Statistic
           value={`${playedCount}/${schedule.matches.length}`}
-          label={translate(`dashboard.statistics.${isCompact ? 'playedShort' : 'played'}`)}
+          label={translate(`dashboard.statistics.${isTablet ? 'played' : 'playedShort'}`)}
         />
       </View>
       <View style={styles.cell}>

@@ -8,27 +8,17 @@ import {
   getVisibleData,
   QueryPlaceholder,
   Screen,
-  Skeleton,
 } from '@/components/ui';
 import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useTournamentRoom } from '@/queries/rooms';
 import { useScheduleQuery } from '@/queries/schedule';
 import { useTournamentQuery } from '@/queries/tournaments';
-import { radii } from '@/theme';
 
 import { DashboardLayout } from './dashboard-layout';
 import { DashboardProvider } from './dashboard-provider';
+import { DashboardSkeleton } from './dashboard-skeleton';
 import { SetupView } from './setup-view';
-
-const SKELETON = (
-  <>
-    <Skeleton height={48} radius={radii.control} />
-    <Skeleton height={56} radius={radii.control} />
-    <Skeleton height={200} radius={radii.card} />
-    <Skeleton height={200} radius={radii.card} />
-  </>
-);
 
 export function DashboardScreen() {
   const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
@@ -43,7 +33,11 @@ export function DashboardScreen() {
   const refetch = () => Promise.all([tournamentQuery.refetch(), scheduleQuery.refetch()]);
 
   const renderFrame = (children: ReactNode) => (
-    <Screen title={translate('dashboard.title')} fallbackHref={`/tournaments/${tournamentId}`}>
+    <Screen
+      isWide
+      title={translate('dashboard.title')}
+      fallbackHref={`/tournaments/${tournamentId}`}
+    >
       {children}
     </Screen>
   );
@@ -57,7 +51,7 @@ export function DashboardScreen() {
   // An empty schedule predates generation, and its refetch is on the way.
   if (!tournament || !schedule?.matches.length) {
     const query = { data: undefined, error, isFetching, refetch };
-    return renderFrame(<QueryPlaceholder query={query} skeleton={SKELETON} />);
+    return renderFrame(<QueryPlaceholder query={query} skeleton={<DashboardSkeleton />} />);
   }
 
   const staleMessage = isRunning && isStale ? translate('dashboard.staleScores') : undefined;

@@ -16,6 +16,7 @@ export function DiscoverScreen() {
   return (
     <Screen
       isTab
+      isWide
       title={translate('discover.title')}
       headerRight={
         !isPending && (

@@ -6,9 +6,7 @@ import { formatDistance } from '@/components/location';
 import { Card, Column, DetailLine, Row, Skeleton, Tag, Text } from '@/components/ui';
 import { CourtArtwork, getOpenSpotsColor, TournamentStatusTag } from '@/components/volleyball';
 import { formatDateRange, getToday, translate } from '@/i18n';
-import { colors, radii, spacing } from '@/theme';
-
-import { useColumnCount } from './use-column-count';
+import { colors, radii, spacing, useCardColumnCount } from '@/theme';
 
 const ARTWORK_HEIGHT = 92;
 const COMPACT_ARTWORK_HEIGHT = 52;
@@ -85,7 +83,7 @@ function Availability({ tournament }: { tournament: TournamentSummary }) {
 }
 
 export function TournamentCardsSkeleton() {
-  const columnCount = useColumnCount();
+  const columnCount = useCardColumnCount();
   return Array.from({ length: 3 }, (_, rowIndex) => (
     <Row key={rowIndex} gap="lg">
       {Array.from({ length: columnCount }, (_, columnIndex) => (

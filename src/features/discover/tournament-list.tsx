@@ -4,15 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button, FLOATING_BUTTON_INSET, useRefreshControl } from '@/components/ui';
 import { translate } from '@/i18n';
 import type { DiscoverQuery } from '@/queries/tournaments';
-import { spacing } from '@/theme';
+import { spacing, useCardColumnCount } from '@/theme';
 
 import { InviteShortcut } from './invite-shortcut';
 import { TournamentCard } from './tournament-card';
-import { useColumnCount } from './use-column-count';
 
 export function TournamentList({ query }: { query: DiscoverQuery }) {
   const refreshControl = useRefreshControl(query.refetch);
-  const columnCount = useColumnCount();
+  const columnCount = useCardColumnCount();
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isError) void query.fetchNextPage();

@@ -10,7 +10,6 @@ import {
   ListSkeleton,
   QueryPlaceholder,
   Screen,
-  Skeleton,
 } from '@/components/ui';
 import { CourtIllustration } from '@/components/volleyball';
 import { translate } from '@/i18n';
@@ -18,7 +17,6 @@ import { useEnrolmentsQuery } from '@/queries/enrolments';
 import { useTeamListQuery } from '@/queries/teams';
 import { useTournamentQuery } from '@/queries/tournaments';
 import { useRefetchOnReturn } from '@/queries/use-refetch-on-return';
-import { radii } from '@/theme';
 
 import { CreateTeamSheet } from './create-team-sheet';
 import { EnrolmentForm } from './enrolment-form';
@@ -26,7 +24,7 @@ import { TeamPicker } from './team-picker';
 
 const SKELETON = (
   <Column gap="xl">
-    <Skeleton height={76} radius={radii.card} />
+    <ListSkeleton rowCount={1} />
     <ListSkeleton />
   </Column>
 );

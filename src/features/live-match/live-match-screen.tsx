@@ -5,16 +5,22 @@ import {
   Card,
   ConnectionBanner,
   getVisibleData,
+  ListSkeleton,
   QueryPlaceholder,
   Screen,
-  Skeleton,
+  SplitView,
 } from '@/components/ui';
-import { getStageName, TeamScoreRows } from '@/components/volleyball';
+import {
+  getStageName,
+  MatchCardSkeleton,
+  ScoreboardSkeleton,
+  TeamScoreRows,
+} from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
 import { useMatchQuery } from '@/queries/matches';
 import { useMatchRoom } from '@/queries/rooms';
 import { useMatchSnapshot } from '@/queries/snapshots';
-import { radii } from '@/theme';
+import { useLayout } from '@/theme';
 
 import { LeadChart } from './lead-chart';
 import { getMatchAction, MatchActionButton } from './match-action';
@@ -28,18 +34,19 @@ export function LiveMatchScreen() {
   const detail = getVisibleData(query);
   const isSettled = detail?.match.snapshot.status === 'final';
   const { isStale } = useMatchRoom(matchId, { isSettled });
+  const { isWide } = useLayout();
 
   if (!detail) {
     return (
-      <Screen title={translate('liveMatch.title')}>
+      <Screen title={translate('liveMatch.title')} isWide={isWide}>
         <QueryPlaceholder
           query={query}
           skeleton={
-            <>
-              <Skeleton height={330} radius={radii.card} />
-              <Skeleton height={90} radius={radii.card} />
-              <Skeleton height={170} radius={radii.card} />
-            </>
+            <SplitView isSplit={isWide}>
+              <ScoreboardSkeleton />
+              <MatchCardSkeleton />
+              <ListSkeleton rowCount={2} />
+            </SplitView>
           }
         />
       </Screen>
@@ -62,11 +69,13 @@ function LiveMatch({ detail, isStale, error, onRefresh }: LiveMatchProps) {
   const { status, setScores, play } = match.snapshot;
   const action = getMatchAction({ ...detail, match });
   const isScoreStale = isStale && status !== 'final';
+  const { isWide } = useLayout();
 
   return (
     <Screen
       title={joinDetails(getStageName(match), match.court.label)}
       fallbackHref={`/tournaments/${match.tournamentId}`}
+      isWide={isWide}
       onRefresh={onRefresh}
       footer={action && <MatchActionButton action={action} />}
     >
@@ -74,15 +83,17 @@ function LiveMatch({ detail, isStale, error, onRefresh }: LiveMatchProps) {
         error={error}
         message={isScoreStale ? translate('liveMatch.staleScore') : undefined}
       />
-      <Scoreboard match={match} />
-      <ResultNotice match={match} />
-      {match.rules.bestOf > 1 && setScores.length > 0 && (
-        <Card testID="set-scores">
-          <TeamScoreRows match={match} hasSideColors />
-        </Card>
-      )}
-      {play && <LeadChart match={match} rallyWinners={play.rallyWinners} />}
-      <MatchLinks match={match} isOrganizer={detail.isOrganizer} />
+      <SplitView isSplit={isWide}>
+        <Scoreboard match={match} />
+        <ResultNotice match={match} />
+        {match.rules.bestOf > 1 && setScores.length > 0 && (
+          <Card testID="set-scores">
+            <TeamScoreRows match={match} hasSideColors />
+          </Card>
+        )}
+        {play && <LeadChart match={match} rallyWinners={play.rallyWinners} />}
+        <MatchLinks match={match} isOrganizer={detail.isOrganizer} />
+      </SplitView>
     </Screen>
   );
 }

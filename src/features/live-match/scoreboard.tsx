@@ -64,7 +64,8 @@ type TeamColumnProps = { match: Match; side: Side; score: SetScore | undefined }
 
 function TeamColumn({ match, side, score }: TeamColumnProps) {
   const { snapshot, rules } = match;
-  const { isCompact } = useLayout();
+  const { isCompact, isTablet, isShort } = useLayout();
+  const isLarge = isTablet && !isShort;
   const team = getSideTeam(match, side);
   const hasLost = snapshot.status !== 'live' && snapshot.winnerSide === getOpponent(side);
   const hasThreeDigits = score !== undefined && Math.max(score.home, score.away) > 99;
@@ -74,7 +75,7 @@ function TeamColumn({ match, side, score }: TeamColumnProps) {
       <Column gap="sm" align="center" style={styles.identity}>
         <Row>
           <Column style={styles.serveSlot} />
-          <TeamCrest team={team} size={48} color={colors[side]} />
+          <TeamCrest team={team} size={isLarge ? 72 : 48} color={colors[side]} />
           <Column style={styles.serveSlot}>
             {getServingSide(snapshot) === side && (
               <Column role="img" accessible aria-label={translate('labels.serving')}>
@@ -84,7 +85,8 @@ function TeamColumn({ match, side, score }: TeamColumnProps) {
           </Column>
         </Row>
         <Text
-          variant="bodyStrong"
+          variant={isLarge ? 'heading' : 'bodyStrong'}
+          preserveCase
           color={team ? 'text' : 'textSecondary'}
           align="center"
           numberOfLines={3}
@@ -99,7 +101,7 @@ function TeamColumn({ match, side, score }: TeamColumnProps) {
           variant="scoreHero"
           color={hasLost ? 'textSecondary' : side}
           allowFontScaling={false}
-          style={(isCompact || hasThreeDigits) && styles.smallScore}
+          style={isLarge ? styles.largeScore : (isCompact || hasThreeDigits) && styles.smallScore}
         >
           {score[side]}
         </Text>
@@ -152,5 +154,6 @@ const styles = StyleSheet.create({
   identity: { flexGrow: 1, alignSelf: 'stretch' },
   name: { alignSelf: 'stretch' },
   serveSlot: { width: 20 },
+  largeScore: { fontSize: 168, lineHeight: 192 },
   smallScore: { fontSize: 76, lineHeight: 88 },
 });

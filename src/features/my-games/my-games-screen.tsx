@@ -2,13 +2,21 @@ import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { useCallback } from 'react';
 
 import type { MyGames } from '@/api';
-import { ConnectionBanner, EmptyState, QueryPlaceholder, Screen, Skeleton } from '@/components/ui';
-import { CourtIllustration } from '@/components/volleyball';
+import {
+  ConnectionBanner,
+  EmptyState,
+  QueryPlaceholder,
+  ListSkeleton,
+  Screen,
+  Skeleton,
+  SplitView,
+} from '@/components/ui';
+import { CourtIllustration, MatchCardSkeleton } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useMyGamesQuery } from '@/queries/my-games';
 import { useLiveMatches } from '@/queries/snapshots';
 import { useStoredMatches } from '@/scoring';
-import { radii } from '@/theme';
+import { useLayout } from '@/theme';
 
 import { InviteButton } from './invite-button';
 import { RunningTournamentRooms } from './running-tournament-rooms';
@@ -26,14 +34,18 @@ const NO_GAMES: MyGames = {
 };
 
 function MyGamesSkeleton() {
+  const { isTablet } = useLayout();
   return (
-    <>
-      <Skeleton width={60} height={14} />
-      <Skeleton height={72} radius={radii.card} />
-      <Skeleton height={180} radius={radii.card} />
+    <SplitView isSplit={isTablet}>
+      <>
+        <Skeleton width={60} height={14} />
+        <ListSkeleton rowCount={1} />
+        <MatchCardSkeleton />
+      </>
       <Skeleton width={130} height={14} />
-      <Skeleton height={180} radius={radii.card} />
-    </>
+      <MatchCardSkeleton />
+      <ListSkeleton rowCount={2} />
+    </SplitView>
   );
 }
 
@@ -63,6 +75,7 @@ export function MyGamesScreen() {
   const { data: myGames = NO_GAMES, refetch } = query;
   const tasks = useTasks(myGames);
   const upcomingMatches = useLiveMatches(myGames.upcomingMatches);
+  const { isTablet } = useLayout();
   const isFocused = useIsFocused();
   // A tab stays mounted, so it would otherwise show what it held when the user last left it.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
@@ -72,6 +85,7 @@ export function MyGamesScreen() {
   return (
     <Screen
       isTab
+      isWide
       title={translate('myGames.title')}
       onRefresh={refetch}
       headerRight={<InviteButton />}
@@ -82,10 +96,15 @@ export function MyGamesScreen() {
       ) : (
         <>
           <ConnectionBanner error={query.error} />
-          {isEmpty && <NoGames />}
-          <TaskSection tasks={tasks} />
-          <UpcomingSection matches={upcomingMatches} />
-          <TournamentSection tournaments={myGames.tournaments} />
+          {isEmpty ? (
+            <NoGames />
+          ) : (
+            <SplitView isSplit={isTablet}>
+              {hasTasks(tasks) && <TaskSection tasks={tasks} />}
+              {upcomingMatches.length > 0 && <UpcomingSection matches={upcomingMatches} />}
+              <TournamentSection tournaments={myGames.tournaments} />
+            </SplitView>
+          )}
         </>
       )}
     </Screen>

@@ -23,8 +23,8 @@ function MyTournamentCard({ summary, role }: MyTournament) {
         <View style={isCompact ? styles.compactArtwork : styles.artwork}>
           <CourtArtwork surface={surface} style={StyleSheet.absoluteFill} />
         </View>
-        <Row fill style={styles.body}>
-          <Column fill gap="none">
+        <Row fill wrap style={styles.body}>
+          <Column gap="none" style={styles.details}>
             <Text variant="bodyStrong" numberOfLines={2}>
               {name}
             </Text>
@@ -75,5 +75,7 @@ export function TournamentSection({ tournaments }: { tournaments: MyTournament[]
 const styles = StyleSheet.create({
   artwork: { width: 76 },
   compactArtwork: { width: 52 },
-  body: { minHeight: 68, padding: spacing.md },
+  body: { minHeight: 68, alignContent: 'center', padding: spacing.md },
+  // The status tag wraps below once less than this width is left for the name.
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

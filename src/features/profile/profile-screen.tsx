@@ -12,18 +12,20 @@ import {
   Row,
   Screen,
   SectionLabel,
+  SplitView,
   Text,
 } from '@/components/ui';
 import { Mark } from '@/components/volleyball';
 import { formatDate, joinDetails, translate } from '@/i18n';
 import { useAccount } from '@/session';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 
 import { NOTIFICATION_TOPICS } from './notification-topics';
 import { SignOutDialog } from './sign-out-dialog';
 
 export function ProfileScreen() {
   const account = useAccount();
+  const { isTablet } = useLayout();
   const [isSigningOut, setIsSigningOut] = useState(false);
   if (!account?.profile) return null;
 
@@ -31,7 +33,7 @@ export function ProfileScreen() {
   const enabledTopics = NOTIFICATION_TOPICS.filter(({ name }) => notificationPreferences[name]);
 
   return (
-    <Screen isTab title={translate('profile.title')}>
+    <Screen isTab isWide title={translate('profile.title')}>
       <Card>
         <Row gap="lg">
           <Avatar name={profile.displayName} size={64} />
@@ -45,44 +47,48 @@ export function ProfileScreen() {
           </Column>
         </Row>
       </Card>
-      <SectionLabel title={translate('profile.sections.settings')} />
-      <ListCard>
-        <ListRow
-          icon="person-outline"
-          title={translate('profile.details.title')}
-          subtitle={joinDetails(
-            formatDate(profile.birthDate, 'full'),
-            translate(`labels.gender.${profile.gender}`),
-          )}
-          onPress={() => router.push('/account/edit')}
-        />
-        <ListRow
-          icon="notifications-outline"
-          title={translate('profile.notifications.title')}
-          subtitle={translate('profile.notifications.summary', { count: enabledTopics.length })}
-          onPress={() => router.push('/account/notifications')}
-        />
-        <ListRow
-          icon="heart-outline"
-          title={translate('profile.credits.title')}
-          onPress={() => router.push('/account/credits')}
-        />
-      </ListCard>
-      <SectionLabel title={translate('profile.sections.account')} />
-      <ListCard>
-        <ListRow
-          icon="log-out-outline"
-          title={translate('profile.signOut.action')}
-          trailing={null}
-          onPress={() => setIsSigningOut(true)}
-        />
-        <ListRow
-          icon="trash-outline"
-          title={translate('profile.deletion.title')}
-          isDestructive
-          onPress={() => router.push('/account/delete')}
-        />
-      </ListCard>
+      <SplitView isSplit={isTablet}>
+        <>
+          <SectionLabel title={translate('profile.sections.settings')} />
+          <ListCard>
+            <ListRow
+              icon="person-outline"
+              title={translate('profile.details.title')}
+              subtitle={joinDetails(
+                formatDate(profile.birthDate, 'full'),
+                translate(`labels.gender.${profile.gender}`),
+              )}
+              onPress={() => router.push('/account/edit')}
+            />
+            <ListRow
+              icon="notifications-outline"
+              title={translate('profile.notifications.title')}
+              subtitle={translate('profile.notifications.summary', { count: enabledTopics.length })}
+              onPress={() => router.push('/account/notifications')}
+            />
+            <ListRow
+              icon="heart-outline"
+              title={translate('profile.credits.title')}
+              onPress={() => router.push('/account/credits')}
+            />
+          </ListCard>
+        </>
+        <SectionLabel title={translate('profile.sections.account')} />
+        <ListCard>
+          <ListRow
+            icon="log-out-outline"
+            title={translate('profile.signOut.action')}
+            trailing={null}
+            onPress={() => setIsSigningOut(true)}
+          />
+          <ListRow
+            icon="trash-outline"
+            title={translate('profile.deletion.title')}
+            isDestructive
+            onPress={() => router.push('/account/delete')}
+          />
+        </ListCard>
+      </SplitView>
       <Row justify="center" style={styles.version}>
         <Mark size={16} />
         <Text variant="caption" color="textSecondary">

@@ -6,13 +6,12 @@ import {
   ConnectionBanner,
   ListCard,
   ListRow,
+  ListSkeleton,
   QueryPlaceholder,
   Screen,
-  Skeleton,
 } from '@/components/ui';
-import { MatchStatusTag, ResultCard } from '@/components/volleyball';
+import { MatchStatusTag, ResultCard, ScoreboardSkeleton } from '@/components/volleyball';
 import { translate } from '@/i18n';
-import { radii } from '@/theme';
 
 import { ConfirmActions } from './confirm-actions';
 import { DisputeSheet } from './dispute-sheet';
@@ -48,8 +47,8 @@ export function ConfirmResultScreen() {
   if (!detail) {
     const skeleton = (
       <>
-        <Skeleton height={330} radius={radii.card} />
-        <Skeleton height={56} radius={radii.card} />
+        <ScoreboardSkeleton />
+        <ListSkeleton rowCount={1} />
       </>
     );
     return (

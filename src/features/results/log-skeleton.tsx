@@ -1,10 +1,11 @@
 import { ListSkeleton, Skeleton } from '@/components/ui';
+import { MatchCardSkeleton } from '@/components/volleyball';
 import { radii } from '@/theme';
 
 export function LogSkeleton() {
   return (
     <>
-      <Skeleton height={92} radius={radii.card} />
+      <MatchCardSkeleton />
       <Skeleton height={48} radius={radii.control} />
       <ListSkeleton rowCount={6} />
     </>

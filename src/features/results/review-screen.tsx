@@ -3,14 +3,13 @@ import { useState } from 'react';
 import type { Match, MatchHistory, SetScore } from '@/api';
 import {
   Card,
-  Column,
   ConnectionBanner,
   QueryContent,
   QueryPlaceholder,
-  Row,
   Screen,
   SectionLabel,
   Skeleton,
+  SplitView,
 } from '@/components/ui';
 import { MatchStatusTag, TeamScoreRows } from '@/components/volleyball';
 import { translate } from '@/i18n';
@@ -77,7 +76,6 @@ export function ReviewScreen() {
   const { match, isOrganizer, isCaptain } = detail;
   const { status, setScores } = match.snapshot;
   const canSettle = isOrganizer && (status === 'disputed' || status === 'awaiting_confirmation');
-  const Columns = isWide ? Row : Column;
 
   return (
     <Screen
@@ -92,18 +90,16 @@ export function ReviewScreen() {
       }
     >
       <ConnectionBanner error={query.error} />
-      <Columns gap={isWide ? 'xl' : 'md'} align="stretch">
-        <Column fill={isWide}>
+      <SplitView isSplit={isWide}>
+        <>
           <Card>
             <TeamScoreRows match={match} hasSideColors />
           </Card>
           {(isOrganizer || isCaptain) && <History match={match} onUseScore={setEditedScores} />}
-        </Column>
-        <Column fill={isWide}>
-          <SectionLabel title={translate('results.log.title')} />
-          <AcceptedLog match={match} />
-        </Column>
-      </Columns>
+        </>
+        <SectionLabel title={translate('results.log.title')} />
+        <AcceptedLog match={match} />
+      </SplitView>
       {editedScores && (
         <FinalScoreSheet
           match={match}

@@ -1,18 +1,20 @@
 import { useRouter } from 'expo-router';
 
-import { EmptyState, FloatingButton, QueryContent, Screen } from '@/components/ui';
+import { EmptyState, FloatingButton, Grid, QueryContent, Screen } from '@/components/ui';
 import { CourtIllustration } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useTeamListQuery } from '@/queries/teams';
 import { useRefetchOnReturn } from '@/queries/use-refetch-on-return';
+import { useCardColumnCount } from '@/theme';
 
 import { TeamCard, TeamCardSkeleton } from './team-card';
 
-const SKELETON = [0, 1, 2].map((index) => <TeamCardSkeleton key={index} />);
+const SKELETON_CARDS = [0, 1, 2].map((index) => <TeamCardSkeleton key={index} />);
 
 export function MyTeamsScreen() {
   const router = useRouter();
   const teamsQuery = useTeamListQuery();
+  const columnCount = useCardColumnCount();
   useRefetchOnReturn(teamsQuery.refetch);
   const openNewTeam = () => router.push('/teams/new');
 
@@ -32,6 +34,7 @@ export function MyTeamsScreen() {
   return (
     <Screen
       isTab
+      isWide
       title={translate('teams.list.title')}
       onRefresh={teamsQuery.refetch}
       floatingButton={
@@ -44,17 +47,24 @@ export function MyTeamsScreen() {
         )
       }
     >
-      <QueryContent query={teamsQuery} skeleton={SKELETON}>
+      <QueryContent
+        query={teamsQuery}
+        skeleton={<Grid columnCount={columnCount}>{SKELETON_CARDS}</Grid>}
+      >
         {(teams) =>
-          teams.length === 0
-            ? emptyState
-            : teams.map((team) => (
+          teams.length === 0 ? (
+            emptyState
+          ) : (
+            <Grid columnCount={columnCount}>
+              {teams.map((team) => (
                 <TeamCard
                   key={team.id}
                   team={team}
                   onPress={() => router.push(`/teams/${team.id}`)}
                 />
-              ))
+              ))}
+            </Grid>
+          )
         }
       </QueryContent>
     </Screen>

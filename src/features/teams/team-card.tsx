@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { Team } from '@/api';
 import { Avatar, Card, Column, Icon, Row, Skeleton, Tag, Text } from '@/components/ui';
 import { TeamCrest } from '@/components/volleyball';
@@ -9,7 +11,7 @@ export function TeamCard({ team, onPress }: { team: Team; onPress: () => void })
   const hiddenMemberCount = team.members.length - maxAvatarCount;
 
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress} style={styles.card}>
       <Row gap="lg">
         <TeamCrest team={team} size={56} />
         <Column fill gap="none">
@@ -58,3 +60,5 @@ export function TeamCardSkeleton() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, justifyContent: 'space-between' } });

@@ -11,21 +11,20 @@ import {
   Notice,
   QueryContent,
   Screen,
-  Skeleton,
 } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useTeamQuery } from '@/queries/teams';
 import { useRefetchOnReturn } from '@/queries/use-refetch-on-return';
-import { radii } from '@/theme';
 
 import { EditTeamSheet } from './edit-team-sheet';
 import { Roster } from './roster';
+import { TeamCardSkeleton } from './team-card';
 import { DeleteTeamButton, LeaveTeamButton } from './team-exit-buttons';
 import { TeamSummary } from './team-summary';
 
 const SKELETON = (
   <Column gap="xl">
-    <Skeleton height={220} radius={radii.card} />
+    <TeamCardSkeleton />
     <ListSkeleton />
   </Column>
 );

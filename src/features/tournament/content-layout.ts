@@ -8,6 +8,11 @@ export function useColumnCount(): number {
   return useLayout().isTablet ? 2 : 1;
 }
 
+/** Returns the width inside `contentStyles.padded`. */
+export function useContentWidth(): number {
+  return Math.min(useLayout().width, MAX_CONTENT_WIDTH) - 2 * spacing.screen;
+}
+
 export const contentStyles = StyleSheet.create({
   unpadded: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   padded: {

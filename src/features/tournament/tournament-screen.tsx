@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { getVisibleData, QueryPlaceholder, Screen, Skeleton } from '@/components/ui';
+import { getVisibleData, ListSkeleton, QueryPlaceholder, Screen, Skeleton } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useEnrolmentsQuery } from '@/queries/enrolments';
 import { useTournamentRoom } from '@/queries/rooms';
@@ -31,7 +31,7 @@ export function TournamentScreen() {
               <Skeleton width="80%" height={34} />
               <Skeleton width="55%" />
               <Skeleton height={48} radius={radii.control} />
-              <Skeleton height={220} radius={radii.card} />
+              <ListSkeleton />
             </>
           }
         />

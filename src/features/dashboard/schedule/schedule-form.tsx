@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { ApiError, getErrorMessage, type Tournament } from '@/api';
-import { Button, Notice, Screen, Skeleton, SkeletonGroup } from '@/components/ui';
+import { Button, Notice, Screen, Skeleton, SkeletonGroup, SplitView } from '@/components/ui';
 import { joinDetails, translate, translateFieldError } from '@/i18n';
 import { useGenerateScheduleMutation, useSchedulePreviewQuery } from '@/queries/dashboard';
 import { useEnrolmentsQuery } from '@/queries/enrolments';
-import { radii } from '@/theme';
+import { radii, useLayout } from '@/theme';
 
 import { SubmitFooter } from '../actions/submit-footer';
 import { PreviewPools, PreviewSummary, PreviewWarnings } from './schedule-preview';
@@ -19,6 +19,7 @@ function toSettingsErrors(error: Error | null): SettingsErrors {
 
 export function ScheduleForm({ tournament }: { tournament: Tournament }) {
   const { id, confirmedCount } = tournament;
+  const { isWide } = useLayout();
   const [values, setValues] = useState(() => createDefaultSettings(tournament, Date.now()));
   const { settings, errors: localErrors } = parseSettings(values, confirmedCount);
   const previewQuery = useSchedulePreviewQuery(id, settings);
@@ -35,6 +36,7 @@ export function ScheduleForm({ tournament }: { tournament: Tournament }) {
         translate('labels.courtCount', { count: tournament.settings.courtIds.length }),
       )}
       fallbackHref={`/tournaments/${id}/dashboard`}
+      isWide={isWide}
       footer={
         <SubmitFooter
           label={translate('dashboard.schedule.submit')}
@@ -47,23 +49,25 @@ export function ScheduleForm({ tournament }: { tournament: Tournament }) {
       }
     >
       <PendingTeamsNotice tournamentId={id} />
-      <SettingsFields
-        teamCount={confirmedCount}
-        values={values}
-        errors={errors}
-        onChange={(changes) => setValues({ ...values, ...changes })}
-      />
-      {preview && (
-        <>
-          <PreviewSummary preview={preview} />
-          <PreviewWarnings preview={preview} />
-          <PreviewPools preview={preview} />
-        </>
-      )}
-      {!preview && !hasErrors && (
-        <PreviewPlaceholder error={previewQuery.error} onRetry={previewQuery.refetch} />
-      )}
-      <Notice message={translate('dashboard.schedule.closesEnrolment')} />
+      <SplitView isSplit={isWide}>
+        <SettingsFields
+          teamCount={confirmedCount}
+          values={values}
+          errors={errors}
+          onChange={(changes) => setValues({ ...values, ...changes })}
+        />
+        {preview && (
+          <>
+            <PreviewSummary preview={preview} />
+            <PreviewWarnings preview={preview} />
+            <PreviewPools preview={preview} />
+          </>
+        )}
+        {!preview && !hasErrors && (
+          <PreviewPlaceholder error={previewQuery.error} onRetry={previewQuery.refetch} />
+        )}
+        <Notice message={translate('dashboard.schedule.closesEnrolment')} />
+      </SplitView>
     </Screen>
   );
 }

@@ -5,11 +5,13 @@ import { Column, MAX_FONT_SCALE, Row, Text } from '@/components/ui';
 import { getRoundName } from '@/components/volleyball';
 import { spacing } from '@/theme';
 
+import { useContentWidth } from '../content-layout';
 import { BracketCard } from './bracket-card';
 import { BracketConnector } from './bracket-connector';
 import { layOutBracket, type BracketMatch, type BracketNode } from './bracket-layout';
 
-const CARD_WIDTH = 236;
+const MIN_CARD_WIDTH = 236;
+const MAX_CARD_WIDTH = 440;
 const CARD_HEIGHT = 108;
 const COLUMN_GAP = 32;
 
@@ -28,14 +30,16 @@ export function BracketDiagram({
 }: BracketDiagramProps) {
   const layout = useMemo(() => layOutBracket(matches, firstRound), [matches, firstRound]);
   const scale = Math.min(MAX_FONT_SCALE, Math.max(1, useWindowDimensions().fontScale));
-  const card = { width: CARD_WIDTH * scale, height: CARD_HEIGHT * scale };
+  const columnCount = roundCount - firstRound + 1;
+  const fittedWidth = Math.floor((useContentWidth() + COLUMN_GAP) / columnCount) - COLUMN_GAP;
+  const card = {
+    width: Math.max(MIN_CARD_WIDTH * scale, Math.min(MAX_CARD_WIDTH, fittedWidth)),
+    height: CARD_HEIGHT * scale,
+  };
   const rowPitch = card.height + spacing.md;
   const getLeft = (node: BracketNode) => node.column * (card.width + COLUMN_GAP);
   const getCenterY = (node: BracketNode) => node.row * rowPitch + card.height / 2;
-  const rounds = Array.from(
-    { length: roundCount - firstRound + 1 },
-    (_, index) => firstRound + index,
-  );
+  const rounds = Array.from({ length: columnCount }, (_, index) => firstRound + index);
 
   return (
     <Column style={styles.diagram}>
