@@ -19,10 +19,19 @@ const (
 	retryDelay     = 50 * time.Millisecond
 )
 
-// httpClient keeps enough idle connections for every simulated phone to reuse its own.
-var httpClient = &http.Client{
-	Timeout:   requestTimeout,
-	Transport: &http.Transport{MaxIdleConnsPerHost: 4096, IdleConnTimeout: 10 * time.Second},
+// Real phones share neither connections nor a processor. So that thousands of simulated readers do
+// not delay a scorer inside this process, reads have their own connections and are decoded two at a time.
+var (
+	readClient  = newHTTPClient()
+	writeClient = newHTTPClient()
+	decodeSlots = make(chan struct{}, 2)
+)
+
+func newHTTPClient() *http.Client {
+	return &http.Client{
+		Timeout:   requestTimeout,
+		Transport: &http.Transport{MaxIdleConnsPerHost: 4096, IdleConnTimeout: 10 * time.Second},
+	}
 }
 
 // Client is one signed-in phone.
@@ -61,11 +70,19 @@ func (c Client) Send(ctx context.Context, method, path, contentType string, body
 	}
 	request.Header.Set("Authorization", "Bearer "+c.Token)
 	request.Header.Set("Content-Type", contentType)
+	httpClient := writeClient
+	if method == http.MethodGet {
+		httpClient = readClient
+	}
 	response, err := httpClient.Do(request)
 	if err != nil {
 		return err
 	}
 	defer response.Body.Close()
+	if method == http.MethodGet {
+		decodeSlots <- struct{}{}
+		defer func() { <-decodeSlots }()
+	}
 	if err := decodeResponse(response, result); err != nil {
 		return fmt.Errorf("%s %s: %w", method, path, err)
 	}
