@@ -42,7 +42,11 @@ func run(isTemporary bool) error {
 		if databaseURL, err = devdb.CreateTemporary(ctx); err != nil {
 			return err
 		}
-		defer devdb.Drop(databaseURL)
+		defer func() {
+			if err := devdb.Drop(databaseURL); err != nil {
+				slog.Error("drop the temporary database", "error", err)
+			}
+		}()
 		uploadDirectory = filepath.Join(os.TempDir(), filepath.Base(databaseURL))
 		defer os.RemoveAll(uploadDirectory)
 	} else if err = devdb.CreateIfMissing(ctx, databaseURL); err != nil {
