@@ -4,7 +4,6 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch: ['**/*.test.ts?(x)'],
-    resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setup-jest.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,10 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
-
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
-
-setUpTests();
 
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 

@@ -1,16 +1,15 @@
-import type { ViewProps } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Animated, Easing, type ViewProps } from 'react-native';
 
 import { durations, spacing } from '@/theme';
 
-const RISE_ANIMATION = {
-  animationName: { from: { opacity: 0, transform: [{ translateY: spacing.xl }] } },
-  animationDuration: durations.normal,
-  animationTimingFunction: 'ease-out',
-} as const;
+import { useAnimationProgress } from './use-animation-progress';
+
+const RISE_ANIMATION = { durationMs: durations.normal, easing: Easing.out(Easing.quad) };
 
 /** A view that fades in and rises when it mounts, unless the system asks for reduced motion. */
 export function Appear({ style, ...props }: ViewProps) {
-  const isMotionReduced = useReducedMotion();
-  return <Animated.View {...props} style={[style, !isMotionReduced && RISE_ANIMATION]} />;
+  const progress = useAnimationProgress(RISE_ANIMATION);
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [spacing.xl, 0] });
+  const animatedStyle = { opacity: progress, transform: [{ translateY }] };
+  return <Animated.View {...props} style={[style, animatedStyle]} />;
 }

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Animated, Easing, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { translate } from '@/i18n';
 import { colors, radii, spacing } from '@/theme';
 
 import { ListCard } from './card';
 import { Column, Row } from './stack';
+import { useAnimationProgress } from './use-animation-progress';
 
-const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.5 } },
-  animationDuration: 900,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-  animationTimingFunction: 'ease-in-out',
-} as const;
+const PULSE_ANIMATION = { durationMs: 1800, easing: Easing.linear, isLooping: true };
 
 type SkeletonProps = { width?: DimensionValue; height?: number; radius?: number };
 
@@ -25,13 +19,14 @@ export function Skeleton({ width = '100%', height = 16, radius = radii.tag }: Sk
 
 /** Pulses its skeleton blocks and presents them to screen readers as one progress indicator. */
 export function SkeletonGroup({ children }: { children: ReactNode }) {
-  const isMotionReduced = useReducedMotion();
+  const progress = useAnimationProgress(PULSE_ANIMATION);
+  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] });
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={translate('common.loading')}
-      style={[styles.group, !isMotionReduced && PULSE_ANIMATION]}
+      style={[styles.group, { opacity }]}
     >
       {children}
     </Animated.View>

@@ -1,7 +1,6 @@
 import { DarkTheme, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 
 import { ToastHost } from '@/components/ui';
 import { useAccount } from '@/session';
@@ -27,7 +26,7 @@ export function RootLayout() {
   const hasProfile = account?.profile !== undefined;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="light" />
         <Stack screenOptions={{ headerShown: false }}>
@@ -46,7 +45,7 @@ export function RootLayout() {
         </Stack>
         <ToastHost />
       </ThemeProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
