@@ -1,10 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { hasErrorCode } from '@/api';
-
 import { ConnectionBanner } from './connection-banner';
-import { ErrorState } from './error-state';
+import { ErrorState, isNotFoundError } from './error-state';
 import { ListSkeleton, SkeletonGroup } from './skeleton';
 
 export type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'error' | 'isFetching'> & {
@@ -14,7 +12,7 @@ export type QueryState<Data> = Pick<UseQueryResult<Data, unknown>, 'error' | 'is
 
 /** Returns the query's data, unless the server has since reported the resource as not found. */
 export function getVisibleData<Data>(query: QueryState<Data>): Data | undefined {
-  return hasErrorCode(query.error, 'not_found', 'match_not_found') ? undefined : query.data;
+  return isNotFoundError(query.error) ? undefined : query.data;
 }
 
 type QueryPlaceholderProps<Data> = { query: QueryState<Data>; skeleton?: ReactNode };

@@ -94,6 +94,14 @@ it('offers a spectator no action on a disputed result', async () => {
   expect(screen.queryByRole('button', { name: /dispute/i })).toBeNull();
 });
 
+it('offers My games in place of Retry for a match that no longer exists', async () => {
+  const notFound = buildErrorResponse(404, 'match_not_found');
+  const api = createFakeApi().on('GET', '/matches/{matchId}', notFound);
+  await renderScreen(LiveMatchScreen, { api, params });
+  expect(await screen.findByRole('button', { name: 'Go to My games' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
 it('explains a match that no longer exists', async () => {
   const notFound = buildErrorResponse(404, 'match_not_found');
   const api = createFakeApi().on('GET', '/matches/{matchId}', notFound);

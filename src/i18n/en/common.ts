@@ -20,6 +20,11 @@ export const commonStrings = {
   refreshFailedBanner: 'Could not refresh. Showing what was last saved.',
   offlineTitle: 'No connection',
   errorTitle: 'That didn’t load',
+  notFound: {
+    title: 'No longer here',
+    myGames: 'Go to My games',
+    discover: 'Find a tournament',
+  },
   unsavedChanges: {
     title: 'Leave without saving?',
     discard: 'Discard changes',
