@@ -30,6 +30,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     associatedDomains: appLinkHost ? [`applinks:${appLinkHost}`] : [],
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's "Save Image" runs in the app's process, and fails without this key.
+      NSPhotoLibraryAddUsageDescription: 'Sideout saves the QR code of an invite to your photos.',
+    },
   },
   android: {
     package: APP_IDENTIFIER,
@@ -92,6 +96,8 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    // The text is English only; a right-to-left phone would mirror the console and the bracket.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsApiKey }],
   ],

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from '../adapters';
 
@@ -11,6 +12,10 @@ export function createConnectivity(apiBaseUrl: string): Connectivity {
     useNativeReachability: false,
   });
 
+  // A suspended iOS app misses network changes, and its interrupted probe counts as a failure.
+  AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') NetInfo.refresh().catch(console.warn);
+  });
   return {
     subscribe: (listener) =>
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import NativeMapView, { Marker, type MapPressEvent, type Region } from 'react-native-maps';
 
 import type { MapAdapter, MapViewProps } from '../adapters';
@@ -42,7 +42,8 @@ function MapView({ center, radiusKm, markers, onMarkerPress, onPress, style }: M
     >
       {markers.map(({ id, coordinate, accessibilityLabel, content, isSelected }) => (
         <Marker
-          key={id}
+          // Android redraws a marker's bitmap only when its size changes, not its colours.
+          key={`${id}:${isSelected}`}
           coordinate={{ latitude: coordinate.lat, longitude: coordinate.lng }}
           anchor={{ x: 0.5, y: 0.5 }}
           accessibilityLabel={accessibilityLabel}
@@ -50,7 +51,8 @@ function MapView({ center, radiusKm, markers, onMarkerPress, onPress, style }: M
           stopPropagation
           onPress={() => onMarkerPress?.(id)}
         >
-          {content}
+          {/* Android sizes the bitmap by the first native child, so it must not be flattened. */}
+          <View collapsable={false}>{content}</View>
         </Marker>
       ))}
     </NativeMapView>
