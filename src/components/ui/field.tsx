@@ -7,6 +7,7 @@ import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAlertAnnouncement } from './use-alert-announcement';
 
 export type FieldProps = {
   label: string;
@@ -42,6 +43,7 @@ export function Field({
 }
 
 export function FieldMessage({ hint, error }: Pick<FieldProps, 'hint' | 'error'>) {
+  useAlertAnnouncement(error);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="caption" color="danger">

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { renderScreen } from '@dev/testing';
 
@@ -9,6 +10,7 @@ import {
   NumberStepper,
   Select,
   Slider,
+  TextField,
   TimeField,
   type DateRange,
 } from '.';
@@ -136,9 +138,17 @@ it('Slider steps with a screen reader’s adjust gesture', async () => {
     />
   ));
 
-  fireEvent(screen.getByLabelText('Radius'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable', { name: 'Radius' }), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 
   expect(onChange).toHaveBeenCalledWith(55);
+});
+
+describe('TextField', () => {
+  it('announces its error on iOS, which has no live regions', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    await renderScreen(() => <TextField label="Name" error="Enter a name." />);
+    expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [['Enter a name.']] : []);
+  });
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps } from 'react-native-calendars';
 
 import { formatDate, getToday, getWeekdayNames } from '@/i18n';
-import { colors, radii, sizes, toneColors } from '@/theme';
+import { colors, radii, sizes, toneColors, useLayout } from '@/theme';
 
 import { Row } from './stack';
 import { Text } from './text';
@@ -25,6 +25,7 @@ type MonthCalendarProps = {
 /** One month's grid. Each day is a button named by its full date, such as "12 June 2027". */
 export function MonthCalendar({ month, minDate, maxDate, ...dayProps }: MonthCalendarProps) {
   const isOutOfRange = (date: string) => date < (minDate ?? date) || date > (maxDate ?? date);
+  const { isCompact } = useLayout();
   return (
     <Calendar
       key={month}
@@ -32,7 +33,7 @@ export function MonthCalendar({ month, minDate, maxDate, ...dayProps }: MonthCal
       firstDay={MONDAY}
       hideExtraDays
       theme={THEME}
-      style={styles.calendar}
+      style={[styles.calendar, isCompact && styles.compactCalendar]}
       customHeader={WeekdayHeader}
       dayComponent={({ date }) =>
         date && (
@@ -92,6 +93,8 @@ function Day({ date, disabled, selection, onSelectDate }: DayProps) {
 const styles = StyleSheet.create({
   // Six weeks high, so that the sheet keeps its height from month to month.
   calendar: { minHeight: 6 * (sizes.touchTarget + 2) + 28, paddingLeft: 0, paddingRight: 0 },
+  // Seven 44-point columns need most of the sheet's side margins on a 320-point screen.
+  compactCalendar: { marginHorizontal: -14 },
   weekdays: { height: 28 },
   fill: { flex: 1 },
   cell: { alignSelf: 'stretch' },

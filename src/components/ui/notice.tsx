@@ -5,6 +5,7 @@ import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { useAlertAnnouncement } from './use-alert-announcement';
 
 const TONE_ICONS = {
   info: 'information-circle-outline',
@@ -24,6 +25,7 @@ type NoticeProps = {
 
 export function Notice({ message, title, tone = 'info', icon, children }: NoticeProps) {
   const isProblem = tone === 'danger' || tone === 'warning';
+  useAlertAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <Card borderColor={isProblem ? tone : 'border'} style={styles.card}>
       <Row gap="md" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">

@@ -1,10 +1,13 @@
-import { useDeferredValue, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/theme';
 
+import { ModalLayer } from './modal-layer';
 import { ToastHost } from './toast';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 type OverlayProps = {
   label: string;
@@ -14,35 +17,46 @@ type OverlayProps = {
 };
 
 /** A modal layer that avoids the keyboard. The scrim and Android's back button call `onClose`. */
-export function Overlay({ label, position, onClose, children }: OverlayProps) {
+export function Overlay(props: OverlayProps) {
+  // A link can push a screen while the overlay is open, and the overlay would cover that screen.
+  return useIsFocused() ? <VisibleOverlay {...props} /> : null;
+}
+
+function VisibleOverlay({ label, position, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
-  // iOS refuses to present a modal before the previous one is dismissed. Presenting in a later
-  // commit keeps that order when one overlay replaces another.
-  const isPresented = useDeferredValue(true, false);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const margin = position === 'center' ? spacing.screen : 0;
+  // A bottom panel pads its own content, so that its background reaches the screen's edge.
+  const bottomInset = position === 'center' && !isKeyboardVisible ? insets.bottom : 0;
+  const safeArea = {
+    paddingTop: insets.top + spacing.lg,
+    paddingBottom: bottomInset + margin,
+    paddingLeft: insets.left + margin,
+    paddingRight: insets.right + margin,
+  };
+
+  // The keyboard of a field under the overlay would cover the panel.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
-    <Modal
-      visible={isPresented}
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={label} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.content, styles[position], { paddingTop: insets.top + spacing.lg }]}>
+        <View style={[styles.content, styles[position], safeArea]}>
           <Pressable
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={() => onClose()}
+            testID="scrim"
+            onPress={() => (isKeyboardVisible ? Keyboard.dismiss() : onClose())}
             style={StyleSheet.absoluteFill}
           />
           {children}
         </View>
       </KeyboardAvoidingView>
       <ToastHost isInModal />
-    </Modal>
+    </ModalLayer>
   );
 }
 
@@ -50,5 +64,5 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   content: { flex: 1, alignItems: 'center' },
   bottom: { justifyContent: 'flex-end' },
-  center: { justifyContent: 'center', padding: spacing.screen },
+  center: { justifyContent: 'center' },
 });

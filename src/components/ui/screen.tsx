@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@/theme';
+import { colors, sizes, spacing, useLayout } from '@/theme';
 
 import { FLOATING_BUTTON_INSET } from './floating-button';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -40,6 +40,8 @@ export function Screen({
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const { isShort } = useLayout();
+  const barStyle = isShort && isKeyboardVisible && styles.collapsedBar;
   const refreshControl = useRefreshControl(onRefresh);
   const column = [styles.column, headerProps.isWide && styles.wideColumn];
   const bottomInset = headerProps.isTab || isKeyboardVisible ? 0 : insets.bottom;
@@ -53,7 +55,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, safeArea]}>
-      <View style={column}>
+      <View style={[column, barStyle]}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       </View>
@@ -79,7 +81,7 @@ export function Screen({
         {floatingButton}
       </View>
       {footer ? (
-        <View style={[styles.footerBar, { paddingBottom: bottomInset }]}>
+        <View style={[styles.footerBar, { paddingBottom: bottomInset }, barStyle]}>
           <View style={[column, styles.footer]}>{footer}</View>
         </View>
       ) : null}
@@ -95,6 +97,8 @@ const styles = StyleSheet.create({
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.md },
   scrollContent: { flexGrow: 1, gap: spacing.md },
   padded: { paddingHorizontal: spacing.screen },
+  // Leaves the height to the field being typed in. Unmounting a bar would close its sheets.
+  collapsedBar: { height: 0, overflow: 'hidden' },
   footerBar: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

@@ -43,10 +43,11 @@ function OpenSheet({
 }: SheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const requestClose = hasChanges ? () => setIsConfirmingClose(true) : onClose;
-  const { isTablet } = useLayout();
+  const { isTablet, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isTablet || isKeyboardVisible ? 0 : insets.bottom;
+  const barStyle = isShort && isKeyboardVisible && styles.hiddenBar;
 
   return (
     <Overlay label={title} position={isTablet ? 'center' : 'bottom'} onClose={requestClose}>
@@ -54,7 +55,7 @@ function OpenSheet({
         onAccessibilityEscape={requestClose}
         style={[styles.panel, isTablet && styles.floating, { paddingBottom: bottomInset }]}
       >
-        <Row gap="md" style={styles.header}>
+        <Row gap="md" style={[styles.header, barStyle]}>
           <Column fill gap="none">
             <Text
               role="heading"
@@ -72,11 +73,14 @@ function OpenSheet({
           </Column>
           <IconButton icon="close" label={translate('common.close')} onPress={requestClose} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, barStyle && styles.paddedTop]}
+        >
           {children}
         </ScrollView>
         {footer ? (
-          <Column gap="sm" style={styles.footer}>
+          <Column gap="sm" style={[styles.footer, barStyle]}>
             {footer}
           </Column>
         ) : null}
@@ -101,6 +105,9 @@ const styles = StyleSheet.create({
   floating: { borderRadius: radii.sheet },
   header: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg, paddingBottom: spacing.md },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  // Leaves the height to the field being typed in.
+  hiddenBar: { display: 'none' },
+  paddedTop: { paddingTop: spacing.md },
   footer: {
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,

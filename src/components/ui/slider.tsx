@@ -53,7 +53,8 @@ export function Slider({ label, value, valueText, min, max, step, onChange }: Sl
       </Row>
       <View
         accessible
-        role="slider"
+        // iOS derives no trait from role="slider", which leaves VoiceOver unable to adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}

@@ -12,6 +12,15 @@ export type TextProps = NativeTextProps & {
 
 export const MAX_FONT_SCALE = 1.5;
 
+/** Type that is large already grows less, so that one word still fits a small phone's width. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.1,
+  title: 1.2,
+  scoreLarge: 1.2,
+  heading: 1.3,
+  scoreMedium: 1.3,
+};
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -22,7 +31,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         typography[variant],

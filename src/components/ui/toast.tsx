@@ -49,7 +49,12 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
 
   if (!toast || (!isInModal && modalHostCount > 0)) return null;
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View
+      style={[
+        styles.host,
+        { top: insets.top + spacing.sm, left: insets.left, right: insets.right },
+      ]}
+    >
       <Appear key={toast.message} role="status" style={styles.toast}>
         <Icon
           name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
@@ -67,8 +72,7 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
 const styles = StyleSheet.create({
   host: {
     position: 'absolute',
-    left: spacing.screen,
-    right: spacing.screen,
+    paddingHorizontal: spacing.screen,
     alignItems: 'center',
     pointerEvents: 'none',
   },

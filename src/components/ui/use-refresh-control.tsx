@@ -3,8 +3,11 @@ import { RefreshControl } from 'react-native';
 
 import { colors } from '@/theme';
 
-/** Returns a list's `refreshControl`. It spins only for a pull, not for background refetches. */
-export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
+/**
+ * Returns a list's `refreshControl`. It spins only for a pull, not for background refetches.
+ * `topInset` moves the spinner below the status bar, for a list that extends under it.
+ */
+export function useRefreshControl(onRefresh: (() => unknown) | undefined, topInset?: number) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   if (!onRefresh) return undefined;
 
@@ -18,6 +21,7 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={handleRefresh}
+      progressViewOffset={topInset}
       tintColor={colors.accent}
       colors={[colors.accent]}
       progressBackgroundColor={colors.surfaceRaised}

@@ -11,6 +11,7 @@ type SetPipsProps = { wonCount: number; requiredCount: number; color: string };
 export const SetPips = memo(function SetPips({ wonCount, requiredCount, color }: SetPipsProps) {
   return (
     <Row
+      accessible
       role="img"
       aria-label={translate('labels.setsWon', { count: wonCount })}
       style={styles.row}

@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui';
+import { Icon, Text } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useAccountRefresh } from '@/queries/account';
 import { countTasks, useMyGamesQuery } from '@/queries/my-games';
@@ -21,6 +21,22 @@ const TABS = [
   { name: 'profile', titleKey: 'profile', icon: 'person-circle' },
 ] as const;
 
+/** The default label follows Android's text size without limit, and overflows the bar. */
+function renderTabLabel({ focused, children }: { focused: boolean; children: string }) {
+  return (
+    <Text
+      variant="captionStrong"
+      color={focused ? 'accent' : 'textSecondary'}
+      align="center"
+      maxFontSizeMultiplier={1.2}
+      numberOfLines={1}
+      style={styles.label}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function TabLayout() {
   useOpenRedirectPath();
   useResumeConsole();
@@ -34,10 +50,8 @@ export function TabLayout() {
     <Tabs
       screenOptions={{
         headerShown: false,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: renderTabLabel,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: [styles.bar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
@@ -72,7 +86,7 @@ export function TabLayout() {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs, backgroundColor: colors.surface, borderTopColor: colors.border },
-  label: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+  label: { fontSize: 12, lineHeight: 16 },
   badge: {
     fontFamily: fontFamilies.semiBold,
     fontSize: 11,

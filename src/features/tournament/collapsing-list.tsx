@@ -43,7 +43,7 @@ export function CollapsingList<Row extends { key: string; type: string }>({
 }: CollapsingListProps<Row>) {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, insets.top);
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const collapseOffset = heroHeight - insets.top - SCREEN_HEADER_HEIGHT;
