@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Side } from '@/api';
@@ -24,10 +25,13 @@ import { useSideSwitch } from './use-side-switch';
 
 function useKeepAwake() {
   const { keepAwake } = useDevice();
-  useEffect(() => {
-    keepAwake.activate();
-    return () => keepAwake.deactivate();
-  }, [keepAwake]);
+  // The console stays mounted under a screen that a link opens.
+  useFocusEffect(
+    useCallback(() => {
+      keepAwake.activate();
+      return () => keepAwake.deactivate();
+    }, [keepAwake]),
+  );
 }
 
 /** The console while a match is being scored. */

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useUserScoring } from '@/scoring';
@@ -7,7 +7,9 @@ import { useUserScoring } from '@/scoring';
 export function useResumeConsole() {
   const { findInterruptedMatchId } = useUserScoring();
   const pathname = usePathname();
-  const [matchId] = useState(() => (pathname === '/' ? findInterruptedMatchId() : null));
+  // Android resolves the launch link asynchronously, so `pathname` is '/' on any first render.
+  const isPlainLaunch = useIsFocused() && pathname === '/';
+  const [matchId] = useState(() => (isPlainLaunch ? findInterruptedMatchId() : null));
 
   useEffect(() => {
     if (matchId) router.push(`/matches/${matchId}/console`);
