@@ -16,7 +16,13 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     return (
       <FullWindowOverlay>
         {/* As in `Modal`, touches must not bubble to the React ancestors under the layer. */}
-        <View collapsable={false} onStartShouldSetResponder={() => true} style={styles.layer}>
+        <View
+          role="dialog"
+          aria-label={label}
+          collapsable={false}
+          onStartShouldSetResponder={() => true}
+          style={styles.layer}
+        >
           {children}
         </View>
       </FullWindowOverlay>
