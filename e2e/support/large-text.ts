@@ -13,7 +13,7 @@ export async function runWithLargeText(page: Page, action: () => Promise<void>) 
     ({ selector, fontScale }) => {
       const scaleLength = (length: string) =>
         length.endsWith('px') ? `${parseFloat(length) * fontScale}px` : length;
-      const scaledTexts = [...document.querySelectorAll(selector)]
+      const scaledTexts = Array.from(document.querySelectorAll(selector))
         .map((element) => ({ element, style: getComputedStyle(element) }))
         .filter(({ style }) => !/ionicons/i.test(style.fontFamily))
         .map(({ element, style }) => ({

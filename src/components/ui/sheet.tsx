@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 0 1px ${colors.border}`,
   },
   floating: { borderRadius: radii.sheet },
-  header: { paddingHorizontal: spacing.screen, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  header: { paddingHorizontal: spacing.screen, paddingVertical: spacing.lg },
   content: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
   // Leaves the height to the field being typed in.
   hiddenBar: { display: 'none' },

@@ -8,8 +8,11 @@ import { colors, radii, sizes, spacing } from '@/theme';
 import { Appear } from './appear';
 import { Icon } from './icon';
 import { Text } from './text';
+import { useIsKeyboardVisible } from './use-is-keyboard-visible';
 
 const VISIBLE_DURATION_MS = { success: 3000, danger: 6000 };
+/** Clears the tab bar, or a footer with one button and its caption. */
+const BOTTOM_OFFSET = 112;
 
 type Toast = { message: string; tone: 'success' | 'danger' };
 
@@ -31,6 +34,7 @@ function changeModalHostCount(delta: number) {
 export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   const { toast, modalHostCount } = useToastStore();
   const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   useEffect(() => {
     if (!isInModal) return;
@@ -48,13 +52,12 @@ export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   }, [toast]);
 
   if (!toast || (!isInModal && modalHostCount > 0)) return null;
+  const isBottomCovered = isInModal || isKeyboardVisible;
+  const position = isBottomCovered
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View
-      style={[
-        styles.host,
-        { top: insets.top + spacing.sm, left: insets.left, right: insets.right },
-      ]}
-    >
+    <View style={[styles.host, position, { left: insets.left, right: insets.right }]}>
       <Appear key={toast.message} role="status" style={styles.toast}>
         <Icon
           name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}

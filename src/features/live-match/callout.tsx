@@ -31,7 +31,7 @@ export function Callout({ match }: { match: Match }) {
         variant={isCompact ? 'subheading' : 'heading'}
         color="onAccent"
         align="center"
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {joinDetails(highlight.label, getSideName(match, highlight.side))}
       </Text>

@@ -6,7 +6,6 @@ import { getSideName } from '@/components/volleyball';
 import { formatScore, translate } from '@/i18n';
 import { useDecideResultMutation } from '@/queries/results';
 import { findResultError } from '@/scoring/rules/result-validation';
-import { useLayout } from '@/theme';
 
 function UpholdDialog({ match, onClose }: { match: Match; onClose: () => void }) {
   const decideResult = useDecideResultMutation(match);
@@ -45,7 +44,6 @@ function UpholdDialog({ match, onClose }: { match: Match; onClose: () => void })
 
 /** The organizer's two ways to settle a result that is disputed or unconfirmed. */
 export function ReviewActions({ match, onSetScore }: { match: Match; onSetScore: () => void }) {
-  const { isCompact } = useLayout();
   const [isUpholding, setIsUpholding] = useState(false);
   const { setScores, setsWon } = match.snapshot;
   // The scorer can undo the winning point before a dispute, which leaves nothing to uphold.
@@ -54,7 +52,7 @@ export function ReviewActions({ match, onSetScore }: { match: Match; onSetScore:
   return (
     <Row gap="md" align="stretch">
       <Button
-        fill={!canUphold || !isCompact}
+        fill={!canUphold}
         variant={canUphold ? 'secondary' : 'primary'}
         label={translate('results.review.setScore')}
         onPress={onSetScore}
