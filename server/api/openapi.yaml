@@ -865,7 +865,7 @@ paths:
     post:
       operationId: shiftSchedule
       tags: [schedule]
-      description: Organizer only. Moves every match that has not started.
+      description: Organizer only. Moves every match that has not started, or those of one day.
       requestBody:
         required: true
         content:
@@ -1351,6 +1351,9 @@ components:
       type: object
       required: [summary, role]
       properties:
+        pendingTeamCount:
+          type: integer
+          description: The teams that await this user's approval. Absent when there are none.
         summary: { $ref: '#/components/schemas/TournamentSummary' }
         role: { $ref: '#/components/schemas/TournamentRole' }
     TournamentRole: { type: string, enum: [organizer, player, scorer, invitee] }
@@ -1773,6 +1776,10 @@ components:
       required: [minutes]
       properties:
         minutes: { type: integer, minimum: -720, maximum: 720 }
+        date:
+          type: string
+          format: date
+          description: Moves only this day's matches, in venue time. A clash with another day's is refused.
     MatchSlot:
       type: object
       additionalProperties: false
@@ -1848,7 +1855,7 @@ components:
     BracketPosition:
       type: object
       description: >-
-        Rounds and slots count from 1, and slots keep their numbers beside a bye. The final is slot
+        Rounds and slots count from 1, and a bye takes no slot number. The final is slot
         1 of round roundCount, and the third-place match is its slot 2.
       required: [round, roundCount, slot, isThirdPlace, homeSource, awaySource]
       properties:

@@ -94,7 +94,7 @@ func (s *seeder) beginThirdRound(ctx context.Context, matches []api.Match) error
 	}
 	s.clock.setTime(s.now)
 	// Everything that has not started moves later, and then the demo team's match moves back.
-	if err := s.service.ShiftSchedule(ctx, s.people.organizerID, ownMatch.TournamentID, 40); err != nil {
+	if err := s.service.ShiftSchedule(ctx, s.people.organizerID, ownMatch.TournamentID, api.ScheduleShift{Minutes: 40}); err != nil {
 		return err
 	}
 	_, err := s.service.RescheduleMatch(ctx, s.people.organizerID, ownMatch.ID, api.MatchSlot{

@@ -69,7 +69,7 @@ func (s *seeder) scheduleTournament(ctx context.Context, name string, venue api.
 	if err != nil || shiftMinutes == 0 {
 		return tournamentID, err
 	}
-	return tournamentID, s.service.ShiftSchedule(ctx, s.people.organizerID, tournamentID, shiftMinutes)
+	return tournamentID, s.service.ShiftSchedule(ctx, s.people.organizerID, tournamentID, api.ScheduleShift{Minutes: shiftMinutes})
 }
 
 func (s *seeder) enrolPairs(ctx context.Context, tournamentID uuid.UUID) error {

@@ -47,6 +47,18 @@ func TestCaptainSeesTheirTeamsNextMatch(t *testing.T) {
 	assertOnlyMatch(t, match.ID, getMyGames(match.HomeCaptain).UpcomingMatches)
 }
 
+func TestOnlyTheOrganizerHasTeamsToApprove(t *testing.T) {
+	t.Parallel()
+	server := apptest.Start(t)
+	organizer, captain := server.CreateUser("Olivia"), server.CreateUser("Marco")
+	tournament := organizer.CreateOpenTournament(func(input *api.TournamentInput) { input.RequiresApproval = true })
+
+	captain.EnrolNewTeam(tournament, "Reef Sharks")
+
+	assert.Equal(t, new(1), getMyGames(organizer).Tournaments[0].PendingTeamCount)
+	assert.Nil(t, getMyGames(captain).Tournaments[0].PendingTeamCount)
+}
+
 func TestOnlyTheConfirmerHasAResultToConfirm(t *testing.T) {
 	t.Parallel()
 	match, device := openAssignedConsole(t)

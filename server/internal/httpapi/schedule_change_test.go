@@ -107,6 +107,37 @@ func TestShiftMovesOnlyMatchesThatHaveNotStarted(t *testing.T) {
 	require.Equal(t, []string{"09:00", "09:00", "10:25", "10:25", "11:25", "11:25", "12:25"}, times)
 }
 
+func (day tournamentDay) moveFinalToSecondDay(clockTime string) api.Match {
+	slot := day.buildSlot(1, clockTime)
+	slot.Date.Time = slot.Date.AddDate(0, 0, 1)
+	return apptest.Decode[api.Match](day.putSlot(day.findBracketMatch(1, 1), slot))
+}
+
+func (day tournamentDay) shiftFirstDay(minutes int) *apptest.Response {
+	shift := api.ScheduleShift{Minutes: minutes, Date: &day.tournament.Settings.StartDate}
+	return day.organizer.Post(apptest.GetSchedulePath(day.tournament.ID)+"/shift", shift)
+}
+
+func TestShiftOfOneDayLeavesTheNextDay(t *testing.T) {
+	t.Parallel()
+	day := startTournamentDay(t, onePoolOfFour)
+	day.moveFinalToSecondDay("09:00")
+
+	day.shiftFirstDay(25).RequireSuccess()
+
+	require.Equal(t, "09:25", day.listPoolMatches()[0].ScheduledAt.Format("15:04"))
+	require.Equal(t, "09:00", day.findBracketMatch(1, 1).ScheduledAt.Format("15:04"))
+}
+
+func TestShiftOfOneDayIntoTheNextDaysMatchesIsRefused(t *testing.T) {
+	t.Parallel()
+	day := startTournamentDay(t, onePoolOfFour)
+	final := day.moveFinalToSecondDay("00:00")
+	day.shiftFirstDay(60).RequireSuccess()
+
+	requireClashWith(t, final, day.shiftFirstDay(690))
+}
+
 func TestShiftTellsPlayersAndScorers(t *testing.T) {
 	t.Parallel()
 	server := apptest.Start(t)

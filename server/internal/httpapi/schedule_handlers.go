@@ -27,7 +27,7 @@ func (h *handlers) DiscardSchedule(ctx context.Context, request api.DiscardSched
 }
 
 func (h *handlers) ShiftSchedule(ctx context.Context, request api.ShiftScheduleRequestObject) (api.ShiftScheduleResponseObject, error) {
-	err := h.service.ShiftSchedule(ctx, getUserID(ctx), request.TournamentID, request.Body.Minutes)
+	err := h.service.ShiftSchedule(ctx, getUserID(ctx), request.TournamentID, *request.Body)
 	return api.ShiftSchedule204Response{}, err
 }
 

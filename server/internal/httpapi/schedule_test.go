@@ -221,7 +221,7 @@ func TestSixQualifiersGiveByesToTheTopTwoSeeds(t *testing.T) {
 	t.Parallel()
 	matches := startTournamentDay(t, dayFormat{teamCount: 6, poolCount: 1, advancePerPool: 6, courtCount: 1}).listBracketMatches()
 
-	expected := []string{"4A v 5A", "3A v 6A", "1A v winner 1.2", "2A v winner 1.4", "winner 2.1 v winner 2.2"}
+	expected := []string{"4A v 5A", "3A v 6A", "1A v winner 1.1", "2A v winner 1.2", "winner 2.1 v winner 2.2"}
 	require.Equal(t, expected, describeSources(matches))
 }
 

@@ -25,8 +25,8 @@ type BracketMatch struct {
 	Booking
 	// Round is one-based. The third-place match shares the final's round.
 	Round int
-	// Slot is the zero-based position in the round, counting byes, so slots 2i
-	// and 2i+1 lead to slot i of the next round. The third-place match has slot 1.
+	// Slot is the zero-based position among the round's matches. It skips byes, because
+	// players see it as the match's number. The third-place match has slot 1.
 	Slot         int
 	IsThirdPlace bool
 	Home         Source
@@ -60,14 +60,16 @@ func buildBracket(format Format) []BracketMatch {
 // entrants of the next round.
 func appendRound(matches []BracketMatch, round int, entrants []*Source) ([]BracketMatch, []*Source) {
 	winners := make([]*Source, len(entrants)/2)
-	for slot := range winners {
-		home, away := entrants[2*slot], entrants[2*slot+1]
+	slot := 0
+	for index := range winners {
+		home, away := entrants[2*index], entrants[2*index+1]
 		if away == nil {
-			winners[slot] = home
+			winners[index] = home
 			continue
 		}
-		winners[slot] = &Source{Kind: SourceWinner, MatchIndex: len(matches)}
+		winners[index] = &Source{Kind: SourceWinner, MatchIndex: len(matches)}
 		matches = append(matches, BracketMatch{Round: round, Slot: slot, Home: *home, Away: *away})
+		slot++
 	}
 	return matches, winners
 }

@@ -48,6 +48,9 @@ func loadMyTournaments(ctx context.Context, queries *database.Queries, userID uu
 			Summary: buildTournamentSummary(row.Tournament, row.Facility),
 			Role:    api.TournamentRole(row.Role),
 		}
+		if row.PendingTeamCount > 0 {
+			tournaments[index].PendingTeamCount = &row.PendingTeamCount
+		}
 	}
 	return tournaments, nil
 }

@@ -45,23 +45,6 @@ func (s *Service) RescheduleMatch(ctx context.Context, userID, matchID uuid.UUID
 	})
 }
 
-// ShiftSchedule moves every match that has not started by minutes, which may be negative.
-func (s *Service) ShiftSchedule(ctx context.Context, userID, tournamentID uuid.UUID, minutes int) error {
-	return s.runTransaction(ctx, func(tx *transaction) error {
-		tournament, err := lockRunningTournament(ctx, tx, userID, tournamentID)
-		if err != nil || minutes == 0 {
-			return err
-		}
-		matches, err := tx.ShiftScheduledMatches(ctx, database.ShiftScheduledMatchesParams{TournamentID: tournamentID, Minutes: minutes})
-		if err != nil {
-			return err
-		}
-		tx.publishTournamentChange(tournamentID)
-		body := fmt.Sprintf("The remaining matches at %s start %s.", tournament.Name, formatShift(minutes))
-		return notifyScheduleChanged(ctx, tx, tournamentID, matches, body)
-	})
-}
-
 // resolveMatchSlot validates slot and returns the instant at which it starts.
 func resolveMatchSlot(ctx context.Context, tx *transaction, tournament database.Tournament, slot api.MatchSlot) (time.Time, error) {
 	courtIDs, err := tx.ListTournamentCourtIDs(ctx, tournament.ID)

@@ -1,6 +1,9 @@
 -- name: ListMyTournaments :many
 -- Tournaments in play come first, then those to come by date, then past ones from the latest.
-SELECT sqlc.embed(tournaments), sqlc.embed(facilities), parts.role::text AS role
+SELECT sqlc.embed(tournaments), sqlc.embed(facilities), parts.role::text AS role,
+    (CASE WHEN parts.role = 'organizer' AND tournaments.status = 'open' THEN (
+        SELECT count(*) FROM enrolments WHERE enrolments.tournament_id = tournaments.id AND enrolments.status = 'pending'
+    ) ELSE 0 END)::integer AS pending_team_count
 FROM (
     SELECT DISTINCT ON (tournament_id) tournament_id, role FROM tournament_participants
     WHERE user_id = @user_id::uuid

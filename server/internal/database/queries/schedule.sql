@@ -59,6 +59,8 @@ UPDATE matches SET court_id = @court_id, scheduled_at = @scheduled_at WHERE id =
 -- name: ShiftScheduledMatches :many
 UPDATE matches SET scheduled_at = scheduled_at + make_interval(mins => @minutes::integer)
 WHERE tournament_id = @tournament_id AND status = 'scheduled'
+    AND (sqlc.narg(day_start)::timestamptz IS NULL
+        OR (scheduled_at >= sqlc.narg(day_start) AND scheduled_at < sqlc.narg(day_end)::timestamptz))
 RETURNING *;
 
 -- name: ListEnrolledUsers :many
