@@ -1,14 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { CACHE_LIFETIME_MS } from '@/queries/client';
+import { queryKeys } from '@/queries/keys';
+import { applyMatchSnapshot, snapshotsQuery } from '@/queries/snapshots';
 import {
   buildAccount,
   buildErrorResponse,
+  buildSnapshot,
   createFakeApi,
   createMemoryStorage,
   startTestServices,
 } from '@dev/testing';
 
 const CACHE_KEY = 'query-cache:user-1';
+const SNAPSHOTS_KEY = 'match-snapshots:user-1';
+const SEARCH_AREA_KEY = 'search-area:user-1';
 const QUERY_KEY = ['teams'];
 
 async function startWithCachedTeams() {
@@ -25,6 +31,43 @@ test('cached data is back after a restart', async () => {
   const { services } = await startTestServices({ adapters: { storage } });
 
   expect(services.queryClient.getQueryData(QUERY_KEY)).toEqual(['Reef Sharks']);
+});
+
+test('a score that came by socket is back after a restart', async () => {
+  const { services, storage } = await startWithCachedTeams();
+  const snapshot = buildSnapshot({ matchVersion: 8, setScores: [{ home: 4, away: 3 }] });
+  applyMatchSnapshot(services.queryClient, snapshot);
+  await waitFor(async () => expect(await storage.getAllKeys()).toContain(SNAPSHOTS_KEY));
+
+  const { queryClient } = (await startTestServices({ adapters: { storage } })).services;
+
+  expect(queryClient.getQueryData(snapshotsQuery.queryKey)?.[snapshot.matchId]).toMatchObject({
+    snapshot,
+  });
+});
+
+test('a chosen city outlives the cached data', async () => {
+  const { services, storage } = await startWithCachedTeams();
+  services.queryClient.setQueryData(queryKeys.searchArea, { cityName: 'Milan' });
+  await waitFor(async () => expect(await storage.getAllKeys()).toContain(SEARCH_AREA_KEY));
+  services.stop();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * CACHE_LIFETIME_MS);
+
+  const { queryClient } = (await startTestServices({ adapters: { storage } })).services;
+  clock.mockRestore();
+
+  expect(queryClient.getQueryData(QUERY_KEY)).toBeUndefined();
+  expect(queryClient.getQueryData(queryKeys.searchArea)).toEqual({ cityName: 'Milan' });
+});
+
+test('sign-out clears the chosen city', async () => {
+  const { services, storage } = await startWithCachedTeams();
+  services.queryClient.setQueryData(queryKeys.searchArea, { cityName: 'Milan' });
+  await waitFor(async () => expect(await storage.getAllKeys()).toContain(SEARCH_AREA_KEY));
+
+  await services.sessionStore.getState().endSession();
+
+  expect(await storage.getItem(SEARCH_AREA_KEY)).toBeNull();
 });
 
 test('another user does not get the cached data', async () => {

@@ -1,10 +1,11 @@
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, matchQuery, onlineManager, QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { NetworkError } from '@/api';
 import type { Connectivity } from '@/device';
 
+import { queryKeys } from './keys';
 import { snapshotsQuery } from './snapshots';
 
 export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60_000;
@@ -28,7 +29,18 @@ export function createQueryClient(): QueryClient {
   });
   const { queryKey, ...snapshotDefaults } = snapshotsQuery;
   queryClient.setQueryDefaults(queryKey, snapshotDefaults);
+  queryClient.setQueryDefaults(queryKeys.searchArea, {
+    gcTime: Infinity,
+    meta: { isPersisted: false },
+  });
   return queryClient;
+}
+
+/** Drops every cached response, and keeps the search area that the user chose. */
+export function removeCachedResponses(queryClient: QueryClient) {
+  queryClient.removeQueries({
+    predicate: (query) => !matchQuery({ queryKey: queryKeys.searchArea }, query),
+  });
 }
 
 /** Replaces TanStack Query's browser listeners with the phone's connectivity and app state. */

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryCacheNotifyEvent, QueryClient } from '@tanstack/react-query';
+import { matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -10,6 +10,8 @@ import { ApiError } from '@/api';
 import type { KeyValueStorage } from '@/device';
 
 import { CACHE_LIFETIME_MS } from './client';
+import { queryKeys } from './keys';
+import { selectRecentSnapshots } from './snapshots';
 
 /** Android allows about 2 MB per key and 6 MB in all; the rest is reserved for point logs. */
 export const MAX_CACHE_LENGTH = 600_000;
@@ -17,14 +19,42 @@ export const MAX_CACHE_LENGTH = 600_000;
 /** Increase when a response changes shape, to discard caches written by earlier builds. */
 const CACHE_VERSION = '1';
 
-function shouldPersistQuery({ state, meta }: Query): boolean {
-  const isGone = state.error instanceof ApiError && state.error.status === 404;
-  return state.data !== undefined && !isGone && meta?.isPersisted !== false;
+/** The queries that are stored under one storage key. */
+interface Partition {
+  name: string;
+  includesQuery(query: Query): boolean;
+  maxAgeMs: number;
+  throttleMs: number;
+  serializeData?: typeof selectRecentSnapshots;
 }
 
-/** The library's own subscription saves on any change, which would rewrite the cache on every point. */
-function isPersistedChange({ type, query }: QueryCacheNotifyEvent): boolean {
-  return (type === 'updated' || type === 'removed') && query.meta?.isPersisted !== false;
+const PARTITIONS: Partition[] = [
+  {
+    name: 'query-cache',
+    includesQuery: ({ meta }) => meta?.isPersisted !== false,
+    maxAgeMs: CACHE_LIFETIME_MS,
+    throttleMs: 1000,
+  },
+  // Separate, so that a point does not rewrite the whole cache.
+  {
+    name: 'match-snapshots',
+    includesQuery: (query) => matchQuery({ queryKey: queryKeys.matchSnapshots }, query),
+    maxAgeMs: CACHE_LIFETIME_MS,
+    throttleMs: 3000,
+    serializeData: selectRecentSnapshots,
+  },
+  // Separate, because the user's choice must neither expire nor be evicted by responses.
+  {
+    name: 'search-area',
+    includesQuery: (query) => matchQuery({ queryKey: queryKeys.searchArea }, query),
+    maxAgeMs: Infinity,
+    throttleMs: 1000,
+  },
+];
+
+function hasAccessibleData({ state }: Query): boolean {
+  const isGone = state.error instanceof ApiError && state.error.status === 404;
+  return state.data !== undefined && !isGone;
 }
 
 /** Keeps the most recently updated queries that fit. A failed refetch keeps its last data. */
@@ -47,15 +77,16 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-/** Restores the cache of `userId` and saves it as it changes, until `stop` or `discard`. */
-export function persistQueryCache(
+function persistPartition(
   queryClient: QueryClient,
   storage: KeyValueStorage,
   userId: string,
+  { name, includesQuery, maxAgeMs, throttleMs, serializeData }: Partition,
 ) {
   let isStopped = false;
   const persister = createAsyncStoragePersister({
-    key: `query-cache:${userId}`,
+    key: `${name}:${userId}`,
+    throttleTime: throttleMs,
     serialize: serializeCache,
     storage: {
       getItem: (key) => storage.getItem(key),
@@ -64,21 +95,24 @@ export function persistQueryCache(
       setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
     },
   });
-
+  const shouldDehydrateQuery = (query: Query) => includesQuery(query) && hasAccessibleData(query);
   const options = {
     queryClient,
     persister,
-    maxAge: CACHE_LIFETIME_MS,
+    maxAge: maxAgeMs,
     buster: CACHE_VERSION,
-    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+    dehydrateOptions: { shouldDehydrateQuery, serializeData },
   };
 
   let unsubscribe = () => {};
 
+  /** The library's own subscription would save on a change to any partition. */
   function saveOnChange() {
     if (isStopped) return;
-    unsubscribe = queryClient.getQueryCache().subscribe((event) => {
-      if (isPersistedChange(event)) persistQueryClientSave(options).catch(console.warn);
+    unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
+      if ((type === 'updated' || type === 'removed') && includesQuery(query)) {
+        persistQueryClientSave(options).catch(console.warn);
+      }
     });
   }
 
@@ -89,10 +123,24 @@ export function persistQueryCache(
     unsubscribe();
   }
 
+  return { restored, stop, persister };
+}
+
+/** Restores the cache of `userId` and saves it as it changes, until `stop` or `discard`. */
+export function persistQueryCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+  userId: string,
+) {
+  const partitions = PARTITIONS.map((partition) =>
+    persistPartition(queryClient, storage, userId, partition),
+  );
+  const stop = () => partitions.forEach((partition) => partition.stop());
+
   async function discard() {
     stop();
-    await persister.removeClient();
+    await Promise.all(partitions.map(({ persister }) => persister.removeClient()));
   }
 
-  return { restored, stop, discard };
+  return { restored: Promise.all(partitions.map(({ restored }) => restored)), stop, discard };
 }

@@ -9,9 +9,12 @@ interface SnapshotEntry {
   snapshot: MatchSnapshot;
   /** The lowest `matchVersion` that may replace `snapshot`. */
   minVersion: number;
+  receivedAt: number;
 }
 
 type SnapshotEntries = Record<string, SnapshotEntry | undefined>;
+
+const MAX_PERSISTED_SNAPSHOT_COUNT = 100;
 
 /** One cache entry for all matches, since a query per match would mean thousands of queries. */
 export const snapshotsQuery = queryOptions<SnapshotEntries>({
@@ -23,11 +26,12 @@ export const snapshotsQuery = queryOptions<SnapshotEntries>({
 
 /** Stores snapshots from HTTP or the socket, keeping each match's highest `matchVersion`. */
 export function applyMatchSnapshots(queryClient: QueryClient, snapshots: MatchSnapshot[]) {
+  const receivedAt = Date.now();
   queryClient.setQueryData(snapshotsQuery.queryKey, (entries) => {
     const updated = { ...entries };
     for (const snapshot of snapshots) {
       if (snapshot.matchVersion >= (updated[snapshot.matchId]?.minVersion ?? 0)) {
-        updated[snapshot.matchId] = { snapshot, minVersion: snapshot.matchVersion + 1 };
+        updated[snapshot.matchId] = { snapshot, minVersion: snapshot.matchVersion + 1, receivedAt };
       }
     }
     return updated;
@@ -44,6 +48,17 @@ export function forgetMatchVersions(queryClient: QueryClient) {
     Object.fromEntries(
       Object.entries(entries).map(([id, entry]) => [id, entry && { ...entry, minVersion: 0 }]),
     ),
+  );
+}
+
+/** Returns the entries to store for the next start, when any response may replace them. */
+export function selectRecentSnapshots(entries: SnapshotEntries): SnapshotEntries {
+  const recentEntries = Object.values(entries)
+    .filter((entry) => entry !== undefined)
+    .sort((first, second) => second.receivedAt - first.receivedAt)
+    .slice(0, MAX_PERSISTED_SNAPSHOT_COUNT);
+  return Object.fromEntries(
+    recentEntries.map((entry) => [entry.snapshot.matchId, { ...entry, minVersion: 0 }]),
   );
 }
 
