@@ -13,6 +13,7 @@ import {
   type Match,
   type MatchSlot,
   type ScheduleSettings,
+  type ScheduleShift,
   type ScorerInput,
 } from '@/api';
 
@@ -111,10 +112,10 @@ export function useDiscardScheduleMutation(tournamentId: string) {
 
 export function useShiftScheduleMutation(tournamentId: string) {
   const api = useApi();
-  return useTournamentMutation(tournamentId, (minutes: number) =>
+  return useTournamentMutation(tournamentId, (body: ScheduleShift) =>
     api.POST('/tournaments/{tournamentId}/schedule/shift', {
       ...toTournamentParams(tournamentId),
-      body: { minutes },
+      body,
     }),
   );
 }

@@ -10,9 +10,16 @@ export function listMatches(myGames: MyGames) {
   return [...matchesToScore, ...resultsToConfirm, ...disputesToResolve, ...upcomingMatches];
 }
 
-/** Counts the results and disputes that wait for the user's answer. */
-export function countTasks({ resultsToConfirm, disputesToResolve }: MyGames): number {
-  return resultsToConfirm.length + disputesToResolve.length;
+export function listTournamentsToApprove({ tournaments }: MyGames) {
+  return tournaments.filter(({ pendingTeamCount }) => pendingTeamCount !== undefined);
+}
+
+/** Counts the results, disputes and team lists that wait for the user's answer. */
+export function countTasks(myGames: MyGames): number {
+  const { resultsToConfirm, disputesToResolve } = myGames;
+  return (
+    resultsToConfirm.length + disputesToResolve.length + listTournamentsToApprove(myGames).length
+  );
 }
 
 export function useMyGamesQuery() {

@@ -41,3 +41,27 @@ export function useDecideResultMutation({ id, tournamentId }: Pick<Match, 'id' |
     },
   });
 }
+
+/** Finalises each of `matches` at its `matchVersion`, in order, and stops at the first refusal. */
+export function useFinaliseResultsMutation(tournamentId: string) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn(matches: Match[]) {
+      for (const { id, snapshot } of matches) {
+        const match = await unwrap(
+          api.POST('/matches/{matchId}/decision', {
+            params: { path: { matchId: id } },
+            body: { action: 'finalise', expectedMatchVersion: snapshot.matchVersion },
+          }),
+        );
+        applyMatchSnapshot(queryClient, match.snapshot);
+      }
+    },
+    onSettled() {
+      for (const queryKey of [queryKeys.tournament(tournamentId), queryKeys.myGames]) {
+        void queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}

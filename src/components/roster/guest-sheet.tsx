@@ -37,7 +37,8 @@ export function GuestSheet({
   const hasBirthDateField = needsBirthDate || guest?.guestBirthDate !== undefined;
   const hasGenderField = needsGender || guest?.guestGender !== undefined;
 
-  const submit = handleSubmit((values) =>
+  const submit = handleSubmit((values) => {
+    if (mutation.isPending) return;
     mutation.mutate(values, {
       onSuccess(team) {
         onSaved?.(team);
@@ -48,8 +49,8 @@ export function GuestSheet({
           setError('root', { message: getErrorMessage(error) });
         }
       },
-    }),
-  );
+    });
+  });
 
   return (
     <Sheet
@@ -77,10 +78,12 @@ export function GuestSheet({
             label={translate('teams.guest.name')}
             autoCapitalize="words"
             autoCorrect={false}
+            autoFocus={!guest}
             returnKeyType="done"
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}
+            onSubmitEditing={hasBirthDateField || hasGenderField ? undefined : submit}
           />
         )}
       />

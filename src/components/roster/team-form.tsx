@@ -51,6 +51,7 @@ export function TeamFields({ form, submit, errorMessage, isDisciplineFixed }: Te
             placeholder={translate('teams.form.namePlaceholder')}
             autoCapitalize="words"
             autoCorrect={false}
+            autoFocus={field.value === ''}
             returnKeyType="done"
             value={field.value}
             error={fieldState.error?.message}

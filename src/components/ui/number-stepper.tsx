@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { translate } from '@/i18n';
@@ -17,9 +17,12 @@ type NumberInputProps = {
   onChange: (value: number | null) => void;
   hasError?: boolean;
   disabled?: boolean;
+  autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 };
 
-export function NumberInput({ label, value, onChange, hasError, disabled }: NumberInputProps) {
+export function NumberInput(props: NumberInputProps) {
+  const { label, value, onChange, hasError, disabled, autoFocus, ref } = props;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string) {
@@ -29,7 +32,9 @@ export function NumberInput({ label, value, onChange, hasError, disabled }: Numb
 
   return (
     <TextInput
+      ref={ref}
       aria-label={label}
+      autoFocus={autoFocus}
       value={value === null ? '' : String(value)}
       onChangeText={handleChangeText}
       onFocus={() => setIsFocused(true)}

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 
 import type { Side } from '@/api';
 import { Card, Column, FieldMessage, NumberInput, Row, Text } from '@/components/ui';
@@ -12,8 +13,19 @@ interface SetScoresFormProps {
   teamNames: Record<Side, string>;
 }
 
+const MIN_TWO_DIGIT_POINTS = 10;
+
 /** One row of inputs per set. A further set appears when the match needs it. */
 export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const values = form.visibleSets.flatMap(({ home, away }) => [home, away]);
+
+  /** Two digits complete a score, so the next empty input takes the focus without a tap. */
+  function focusNextInput(inputIndex: number, points: number | null) {
+    const isComplete = points !== null && points >= MIN_TWO_DIGIT_POINTS;
+    if (isComplete && values[inputIndex + 1] === null) inputs.current[inputIndex + 1]?.focus();
+  }
+
   return (
     <Card>
       <Row align="flex-end">
@@ -32,14 +44,22 @@ export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
       {form.visibleSets.map((score, setIndex) => {
         const setName = translate('labels.setNumber', { number: setIndex + 1 });
         const isInvalid = setIndex === form.invalidSetIndex;
-        const renderInput = (side: Side) => (
-          <NumberInput
-            label={`${setName}, ${teamNames[side]}`}
-            value={score[side]}
-            hasError={isInvalid}
-            onChange={(points) => form.setPoints(setIndex, side, points)}
-          />
-        );
+        const renderInput = (side: Side) => {
+          const inputIndex = 2 * setIndex + SIDES.indexOf(side);
+          return (
+            <NumberInput
+              ref={(input) => void (inputs.current[inputIndex] = input)}
+              autoFocus={inputIndex === 0 && score.home === null}
+              label={`${setName}, ${teamNames[side]}`}
+              value={score[side]}
+              hasError={isInvalid}
+              onChange={(points) => {
+                form.setPoints(setIndex, side, points);
+                focusNextInput(inputIndex, points);
+              }}
+            />
+          );
+        };
         return (
           <Column key={setIndex} gap="sm">
             <Row justify="space-evenly">

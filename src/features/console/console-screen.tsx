@@ -2,13 +2,14 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useLogState, useUserScoring } from '@/scoring';
-import { findRefusal, getMatchState } from '@/scoring/log/local-log';
+import { findRefusal, getMatchState, type LocalLog } from '@/scoring/log/local-log';
 
 import { DiscardedMatchScreen } from './discarded-match-screen';
 import { MissingLogScreen } from './missing-log-screen';
 import { RefusalScreen } from './refusal-screen';
 import { ResultSummary } from './result-summary';
 import { Scoreboard } from './scoreboard';
+import { useClosedMatchRefresh } from './use-live-log';
 
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
@@ -56,5 +57,16 @@ function ConsoleContent({ matchId }: { matchId: string }) {
     return <ResultSummary log={log} state={state} />;
   }
   if (refusal) return <RefusalScreen log={log} refusal={refusal} />;
-  return <Scoreboard log={log} state={state} />;
+  return (
+    <>
+      <Scoreboard log={log} state={state} />
+      <ClosedMatchObserver log={log} />
+    </>
+  );
+}
+
+/** A component of its own, so that socket messages do not render the scoreboard again. */
+function ClosedMatchObserver({ log }: { log: LocalLog }) {
+  useClosedMatchRefresh(log);
+  return null;
 }

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
-import { Button, ListCard, ListRow, Notice, Screen, Tag, useGoBack } from '@/components/ui';
+import { Button, ListCard, ListRow, Notice, Row, Screen, Tag, useGoBack } from '@/components/ui';
 import { MatchStatusTag, ResultCard } from '@/components/volleyball';
+import { AcceptResultButton } from '@/components/volleyball/accept-result-button';
 import { translate } from '@/i18n';
 import { getPendingCount, type LocalLog } from '@/scoring/log/local-log';
 import { getSetScores } from '@/scoring/rules/match-state';
@@ -28,12 +29,12 @@ function getResultStatus(log: LocalLog): keyof typeof NOTICE_TONES {
 /** The console after the last set has ended. */
 export function ResultSummary({ log, state }: { log: LocalLog; state: MatchState }) {
   const { match } = log;
-  const { isOrganizer, isConfirmer } = useLiveLog(log);
+  const { isOrganizer } = useLiveLog(log);
   const goBack = useGoBack('/my-games');
   const recordEvent = useRecordEvent(match.id);
   const status = getResultStatus(log);
   const isUnsent = status === 'unsent';
-  const canConfirm = status === 'awaiting' && (isOrganizer || isConfirmer);
+  const canFinalise = status === 'awaiting' && isOrganizer;
 
   return (
     <Screen
@@ -41,14 +42,17 @@ export function ResultSummary({ log, state }: { log: LocalLog; state: MatchState
       fallbackHref="/my-games"
       headerRight={<SyncIndicator pendingCount={getPendingCount(log)} />}
       footer={
-        canConfirm ? (
+        <Row gap="md">
           <Button
-            label={translate('console.summary.confirm')}
-            onPress={() => router.replace(`/matches/${match.id}/confirm`)}
+            fill={!canFinalise}
+            variant={canFinalise ? 'secondary' : 'primary'}
+            label={translate('common.done')}
+            onPress={goBack}
           />
-        ) : (
-          <Button label={translate('common.done')} onPress={goBack} />
-        )
+          {canFinalise && (
+            <AcceptResultButton match={match} action="finalise" onAccepted={goBack} />
+          )}
+        </Row>
       }
     >
       <StorageErrorBanner />

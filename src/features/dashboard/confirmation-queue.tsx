@@ -9,6 +9,7 @@ import { sizes } from '@/theme';
 
 import { useFinaliseResult } from './actions/use-match-commands';
 import { useDashboard } from './dashboard-context';
+import { FinaliseAllButton } from './finalise-all-button';
 import { formatResult } from './matches/format-result';
 import { QueueCard } from './queue-card';
 
@@ -20,6 +21,7 @@ export function ConfirmationQueue() {
       tone="accent"
       matches={matchesByStatus.awaiting_confirmation}
       renderMatch={(match) => <ConfirmationEntry match={match} />}
+      footer={<FinaliseAllButton />}
     />
   );
 }

@@ -11,10 +11,11 @@ interface QueueCardProps {
   tone: 'danger' | 'accent';
   matches: Match[];
   renderMatch: (match: Match) => ReactNode;
+  footer?: ReactNode;
 }
 
 /** The matches that wait for a decision. Renders nothing when there are none. */
-export function QueueCard({ title, tone, matches, renderMatch }: QueueCardProps) {
+export function QueueCard({ title, tone, matches, renderMatch, footer }: QueueCardProps) {
   if (matches.length === 0) return null;
   return (
     <Card aria-label={title} borderColor={tone === 'danger' ? 'danger' : 'border'}>
@@ -34,6 +35,7 @@ export function QueueCard({ title, tone, matches, renderMatch }: QueueCardProps)
           </Fragment>
         )}
       />
+      {footer}
     </Card>
   );
 }

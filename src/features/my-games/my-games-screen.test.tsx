@@ -50,6 +50,17 @@ test.each([
   expect(getPathname()).toBe(expectedPathname);
 });
 
+test('leads an organizer to the teams that await approval', async () => {
+  const summary = buildTournamentSummary({ status: 'open' });
+  const { getPathname } = await renderMyGames({
+    tournaments: [{ summary, role: 'organizer', pendingTeamCount: 2 }],
+  });
+
+  await userEvent.press(await screen.findByRole('button', { name: /^2 teams to approve/ }));
+
+  expect(getPathname()).toBe(`/tournaments/${summary.id}/teams`);
+});
+
 test('says how long is left to confirm', async () => {
   const endedAt = new Date(Date.now() - 10 * MINUTE_MS).toISOString();
 

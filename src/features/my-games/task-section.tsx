@@ -1,4 +1,4 @@
-import type { Match } from '@/api';
+import type { Match, MyTournament } from '@/api';
 import { SectionLabel } from '@/components/ui';
 import { translate } from '@/i18n';
 import type { StoredMatch } from '@/scoring';
@@ -7,19 +7,21 @@ import { ExpandableList } from './expandable-list';
 import { MatchRow } from './match-row';
 import type { ScoringAssignment } from './scoring-assignments';
 import { ScoringCard } from './scoring-card';
-import { ConfirmTask, DisputeTask, StoredLogTask } from './tasks';
+import { ApprovalTask, ConfirmTask, DisputeTask, StoredLogTask } from './tasks';
 
 export interface Tasks {
   storedLogs: StoredMatch[];
   disputes: Match[];
   confirmations: Match[];
+  approvals: MyTournament[];
   assignments: ScoringAssignment[];
 }
 
-export function hasTasks({ storedLogs, disputes, confirmations, assignments }: Tasks): boolean {
-  return storedLogs.length + disputes.length + confirmations.length + assignments.length > 0;
+export function hasTasks(tasks: Tasks): boolean {
+  return Object.values(tasks).some((list) => list.length > 0);
 }
 
+/** The next match to score comes first, since unsent results pile up while there is no signal. */
 export function TaskSection({ tasks }: { tasks: Tasks }) {
   if (!hasTasks(tasks)) return null;
   const [nextAssignment, ...laterAssignments] = tasks.assignments;
@@ -27,6 +29,7 @@ export function TaskSection({ tasks }: { tasks: Tasks }) {
   return (
     <>
       <SectionLabel title={translate('myGames.sections.tasks')} />
+      {nextAssignment && <ScoringCard assignment={nextAssignment} />}
       {tasks.storedLogs.map((stored) => (
         <StoredLogTask key={stored.match.id} stored={stored} />
       ))}
@@ -36,7 +39,9 @@ export function TaskSection({ tasks }: { tasks: Tasks }) {
       {tasks.confirmations.map((match) => (
         <ConfirmTask key={match.id} match={match} />
       ))}
-      {nextAssignment && <ScoringCard assignment={nextAssignment} />}
+      {tasks.approvals.map((tournament) => (
+        <ApprovalTask key={tournament.summary.id} tournament={tournament} />
+      ))}
       <ExpandableList>
         {laterAssignments.map(({ match, stored }) => (
           <MatchRow

@@ -1,4 +1,4 @@
-import type { Match } from '@/api';
+import type { Match, MyTournament } from '@/api';
 import { useNow } from '@/components/ui';
 import { getConfirmationDeadline, getMatchName, getSideName } from '@/components/volleyball';
 import { formatDuration, formatScore, formatSetScores, joinDetails, translate } from '@/i18n';
@@ -9,9 +9,10 @@ import { TaskCard } from './task-card';
 const HOUR_MS = 60 * 60_000;
 
 function describeResult(match: Match): string {
+  const { setScores, setsWon } = match.snapshot;
   return translate('myGames.tasks.result', {
     home: getSideName(match, 'home'),
-    score: formatScore(match.snapshot.setsWon),
+    score: match.rules.bestOf === 1 ? formatSetScores(setScores) : formatScore(setsWon),
     away: getSideName(match, 'away'),
   });
 }
@@ -39,6 +40,19 @@ export function DisputeTask({ match }: { match: Match }) {
       icon="flag"
       color="danger"
       href={`/matches/${match.id}/review`}
+    />
+  );
+}
+
+export function ApprovalTask({ tournament }: { tournament: MyTournament }) {
+  const { summary, pendingTeamCount = 0 } = tournament;
+  return (
+    <TaskCard
+      title={translate('myGames.tasks.approve', { count: pendingTeamCount })}
+      detail={summary.name}
+      icon="people"
+      color="accent"
+      href={`/tournaments/${summary.id}/teams`}
     />
   );
 }

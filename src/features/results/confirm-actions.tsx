@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 
-import { getErrorMessage, type Match, type MatchDetail } from '@/api';
-import { Button, Row, showToast } from '@/components/ui';
-import { useDevice } from '@/device';
+import type { MatchDetail } from '@/api';
+import { Button, Row } from '@/components/ui';
+import {
+  AcceptResultButton,
+  type AcceptAction,
+} from '@/components/volleyball/accept-result-button';
 import { translate } from '@/i18n';
-import { useDecideResultMutation } from '@/queries/results';
-
-type AcceptAction = 'confirm' | 'finalise';
 
 function getAcceptAction({ match, isConfirmer, isOrganizer }: MatchDetail): AcceptAction | null {
   if (match.snapshot.status !== 'awaiting_confirmation') return null;
@@ -19,31 +19,6 @@ function canDispute({ match, isCaptain }: MatchDetail): boolean {
   const { status, endedAt } = match.snapshot;
   return (
     isCaptain && (status === 'awaiting_confirmation' || (status === 'live' && Boolean(endedAt)))
-  );
-}
-
-function AcceptButton({ match, action }: { match: Match; action: AcceptAction }) {
-  const { playHaptic } = useDevice();
-  const decideResult = useDecideResultMutation(match);
-
-  // The button unmounts as the match turns final, which would drop `mutate`'s callbacks.
-  async function acceptResult() {
-    try {
-      await decideResult.mutateAsync({ action, expectedMatchVersion: match.snapshot.matchVersion });
-      playHaptic('success');
-      showToast(translate('results.confirm.confirmed'));
-    } catch (error) {
-      showToast(getErrorMessage(error), 'danger');
-    }
-  }
-
-  return (
-    <Button
-      fill
-      label={translate(`results.confirm.${action}`)}
-      isLoading={decideResult.isPending}
-      onPress={acceptResult}
-    />
   );
 }
 
@@ -67,7 +42,7 @@ export function ConfirmActions({ detail, onDispute }: ConfirmActionsProps) {
             onPress={onDispute}
           />
         )}
-        {acceptAction && <AcceptButton match={match} action={acceptAction} />}
+        {acceptAction && <AcceptResultButton match={match} action={acceptAction} />}
       </Row>
     );
   }

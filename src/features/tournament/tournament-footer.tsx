@@ -6,7 +6,7 @@ import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useOpenEnrolmentMutation } from '@/queries/tournaments';
 
-type FooterAction = 'openEnrolment' | 'shareInvite' | 'dashboard' | 'enrol';
+type FooterAction = 'openEnrolment' | 'shareInvite' | 'generateSchedule' | 'dashboard' | 'enrol';
 
 /** Returns the footer's actions, the main one last. */
 export function getFooterActions(
@@ -17,7 +17,8 @@ export function getFooterActions(
   if (status === 'cancelled') return [];
   if (isOrganizer) {
     if (status === 'draft') return ['openEnrolment'];
-    return status === 'open' && openSpots > 0 ? ['dashboard', 'shareInvite'] : ['dashboard'];
+    if (status !== 'open') return ['dashboard'];
+    return openSpots > 0 ? ['dashboard', 'shareInvite'] : ['generateSchedule'];
   }
   return isBeforeSchedule(tournament) && !hasCaptainedEnrolment(ownEnrolments) ? ['enrol'] : [];
 }
@@ -35,7 +36,14 @@ export function TournamentFooter({ tournament, actions }: TournamentFooterProps)
 
   function openEnrolment() {
     mutate(undefined, {
-      onSuccess: () => showToast(translate('tournament.actions.enrolmentOpened')),
+      onSuccess: () =>
+        showToast(
+          translate(
+            openSpots > 0
+              ? 'tournament.actions.enrolmentOpened'
+              : 'tournament.setup.enrolmentIsOpen',
+          ),
+        ),
       onError: (error) => showToast(getErrorMessage(error), 'danger'),
     });
   }
@@ -43,6 +51,7 @@ export function TournamentFooter({ tournament, actions }: TournamentFooterProps)
   const buttons: Record<FooterAction, Omit<ButtonProps, 'label'>> = {
     openEnrolment: { icon: 'megaphone-outline', isLoading: isPending, onPress: openEnrolment },
     shareInvite: { onPress: () => router.push(`/tournaments/${id}/share`) },
+    generateSchedule: { onPress: () => router.navigate(`/tournaments/${id}/schedule`) },
     dashboard: {
       icon: actions.length === 1 ? 'grid-outline' : undefined,
       onPress: () => router.push(`/tournaments/${id}/dashboard`),

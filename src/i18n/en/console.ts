@@ -60,7 +60,6 @@ export const consoleStrings = {
     seePoints: 'See every point',
     reopen: 'Correct the score',
     reopenDetail: 'Reopens the last set, so you can undo points',
-    confirm: 'Confirm result',
   },
   refusals: {
     another_scorer_active: {

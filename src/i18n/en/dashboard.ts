@@ -77,6 +77,11 @@ export const dashboardStrings = {
   confirmations: {
     title: 'To confirm',
     finaliseMatch: 'Finalise %{match}',
+    finaliseAll: 'Finalise all %{count}',
+    finaliseAllTitle: 'Finalise %{count} results?',
+    finaliseAllMessage:
+      'They count at once and can no longer be disputed. You can still correct one.',
+    allFinalised: '%{count} results are final',
   },
   actions: {
     start: 'Start',
@@ -106,7 +111,7 @@ export const dashboardStrings = {
   menu: {
     title: 'Run the day',
     shift: 'Shift the schedule',
-    shiftHint: 'Move every match that has not started',
+    shiftHint: 'Move the matches that have not started',
     withdraw: 'Withdraw a team',
     discard: 'Discard the schedule',
     discardHint: 'Reopens enrolment',
@@ -122,6 +127,7 @@ export const dashboardStrings = {
     wholeCourt: 'All remaining matches on %{court}',
     search: 'Search by name',
     you: 'You',
+    isPlaying: 'plays at %{time}',
     noneFound: 'Nobody by that name has enrolled or opened the invite.',
     inviteHint: 'Someone missing? They appear here once they open the invite.',
     shareInvite: 'Share invite',
@@ -177,6 +183,7 @@ export const dashboardStrings = {
       other: 'Moves the %{count} matches that have not started.',
     },
     direction: 'Direction',
+    includesLaterDays: 'Later days too',
     later: 'Later',
     earlier: 'Earlier',
     minutes: 'Minutes',
@@ -228,10 +235,11 @@ export const dashboardStrings = {
     starts: 'starts\n%{day}',
     ends: 'ends\n%{day}',
     poolMatches: { one: '1 pool match', other: '%{count} pool matches' },
-    withBracket: '%{poolMatches}, then a %{teamCount}-team bracket.',
+    withBracket: '%{poolMatches}, then a bracket of %{teamCount} teams.',
     withoutBracket: '%{poolMatches}. The pool winner is champion.',
     overrunTitle: 'Runs over by %{duration}',
     overrun: 'Play would go past the last day. Try shorter slots, longer days or more pools.',
+    startPassed: 'The first match time has passed, so play would start out delayed.',
     shortSlot: 'Amateur matches like these take about %{minutes} minutes, so expect delays.',
     pendingTeams: {
       one: '1 team is still waiting for approval and will be left out.',

@@ -17,6 +17,7 @@ export const myGamesStrings = {
   tasks: {
     confirm: 'Confirm the result',
     timeLeft: '%{duration} left',
+    approve: { one: '1 team to approve', other: '%{count} teams to approve' },
     resolve: 'Settle a dispute',
     unsent: 'Result not sent yet',
     unsentDetail: 'Saved on this phone',
@@ -32,7 +33,7 @@ export const myGamesStrings = {
     pending: 'Pending %{count}',
     start: 'Start scoring',
     resume: 'Continue scoring',
-    teamsUnknown: 'You can start once both teams are known',
+    teamsUnknown: 'Both teams are known once earlier results are final. This needs a signal.',
   },
   nextMatch: { startsIn: 'in %{duration}', due: 'Starting soon', live: 'On court now' },
   roles: { organizer: 'Organizer', player: 'Playing', scorer: 'Scoring', invitee: 'Invited' },

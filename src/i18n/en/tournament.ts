@@ -51,6 +51,7 @@ export const tournamentStrings = {
     },
     shareInvite: 'Send the link or show the QR code.',
     teams: '%{confirmedCount} of %{capacity} in. Add more by name.',
+    allTeams: 'All %{capacity} are in.',
     pendingTeams: {
       one: '1 team is waiting for you.',
       other: '%{count} teams are waiting for you.',

@@ -81,6 +81,7 @@ export function ScorerSheet({ match }: { match: Match }) {
       <QueryContent query={candidatesQuery} hasBanner={false}>
         {(candidates) => (
           <ScorerList
+            match={match}
             candidates={candidates}
             selectedId={isPending ? selectedScorer?.id : match.scorer?.id}
             disabled={isPending}

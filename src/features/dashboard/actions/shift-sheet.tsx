@@ -9,9 +9,10 @@ import {
   Row,
   SegmentedControl,
   Sheet,
+  SwitchRow,
 } from '@/components/ui';
 import { isInRange } from '@/components/volleyball/pool-format';
-import { formatDuration, formatVenueStart, translate } from '@/i18n';
+import { formatDuration, formatVenueStart, getVenueDate, translate } from '@/i18n';
 import { useShiftScheduleMutation } from '@/queries/dashboard';
 
 import { computeDelayMs } from '../courts/court-state';
@@ -42,6 +43,13 @@ export function ShiftSheet() {
   const [minutes, setMinutes] = useState<number | null>(() =>
     suggestMinutes(nextMatch ? computeDelayMs(nextMatch, Date.now()) : 0),
   );
+  const [includesLaterDays, setIncludesLaterDays] = useState(false);
+  const nextDate = nextMatch && getVenueDate(nextMatch.scheduledAt);
+  const sameDayCount = matchesByStatus.scheduled.filter(
+    ({ scheduledAt }) => getVenueDate(scheduledAt) === nextDate,
+  ).length;
+  const hasLaterDays = sameDayCount < matchesByStatus.scheduled.length;
+  const date = hasLaterDays && !includesLaterDays ? nextDate : undefined;
   const isValid = isInRange(minutes, MINUTES_RANGE);
   const offsetMinutes = (minutes ?? 0) * (direction === 'later' ? 1 : -1);
 
@@ -55,15 +63,20 @@ export function ShiftSheet() {
 
   function submit() {
     const duration = formatMinutes(Math.abs(offsetMinutes));
-    shift.mutate(offsetMinutes, {
-      onSuccess: () => finishAction(translate(`dashboard.shift.done.${direction}`, { duration })),
-    });
+    shift.mutate(
+      { minutes: offsetMinutes, date },
+      {
+        onSuccess: () => finishAction(translate(`dashboard.shift.done.${direction}`, { duration })),
+      },
+    );
   }
 
   return (
     <Sheet
       title={translate('dashboard.menu.shift')}
-      subtitle={translate('dashboard.shift.subtitle', { count: matchesByStatus.scheduled.length })}
+      subtitle={translate('dashboard.shift.subtitle', {
+        count: date ? sameDayCount : matchesByStatus.scheduled.length,
+      })}
       onClose={closeDialog}
       footer={
         <SubmitFooter
@@ -94,6 +107,13 @@ export function ShiftSheet() {
           error={isValid ? undefined : translate('dashboard.shift.range', MINUTES_RANGE)}
           onChange={setMinutes}
         />
+        {hasLaterDays && (
+          <SwitchRow
+            title={translate('dashboard.shift.includesLaterDays')}
+            value={includesLaterDays}
+            onChange={setIncludesLaterDays}
+          />
+        )}
       </ListCard>
       <Row wrap>
         {PRESET_MINUTES.map((preset) => (

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 
-import type { Match } from '@/api';
+import { NetworkError, type Match } from '@/api';
 import { showToast } from '@/components/ui';
 import { translate } from '@/i18n';
 import { useMatchControlMutation } from '@/queries/dashboard';
@@ -28,9 +28,15 @@ export function useStartMatch(match: Match) {
     else showToast(translate('dashboard.actions.started', { name: scorer.displayName }));
   }
 
+  // An assigned match is stored on the device, and its first synced point starts it.
+  function handleFailure(error: Error) {
+    if (error instanceof NetworkError && match.scorer?.id === userId) handleStarted(match);
+    else showRefusal(error);
+  }
+
   return {
     isStarting: isPending,
-    startMatch: () => mutateAsync().then(handleStarted, showRefusal),
+    startMatch: () => mutateAsync().then(handleStarted, handleFailure),
   };
 }
 

@@ -2,7 +2,7 @@ import moment from 'moment';
 import { StyleSheet } from 'react-native';
 
 import type { PoolPreview, SchedulePreview } from '@/api';
-import { Card, Column, Notice, Row, SectionLabel, Statistic, Text } from '@/components/ui';
+import { Card, Column, Notice, Row, SectionLabel, Statistic, Text, useNow } from '@/components/ui';
 import { getPoolName, TeamCrest } from '@/components/volleyball';
 import { formatDate, formatDuration, formatVenueTime, getVenueDate, translate } from '@/i18n';
 
@@ -50,11 +50,15 @@ export function PreviewSummary({ preview }: PreviewProps) {
 }
 
 export function PreviewWarnings({
-  preview: { overrunMinutes, typicalMatchMinutes },
+  preview: { overrunMinutes, typicalMatchMinutes, startsAt },
 }: PreviewProps) {
+  const hasStartPassed = Date.parse(startsAt) < useNow(60_000);
   const duration = formatDuration(moment.duration(overrunMinutes, 'minutes').asMilliseconds());
   return (
     <>
+      {hasStartPassed && (
+        <Notice tone="warning" message={translate('dashboard.schedule.startPassed')} />
+      )}
       {overrunMinutes > 0 && (
         <Notice
           tone="warning"

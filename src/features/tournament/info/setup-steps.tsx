@@ -41,7 +41,10 @@ export function SetupSteps({ tournament, enrolments }: SetupStepsProps) {
           subtitle={
             pendingCount > 0
               ? translate('tournament.setup.pendingTeams', { count: pendingCount })
-              : translate('tournament.setup.teams', { confirmedCount, capacity: settings.capacity })
+              : translate(`tournament.setup.${openSpots > 0 ? 'teams' : 'allTeams'}`, {
+                  confirmedCount,
+                  capacity: settings.capacity,
+                })
           }
           subtitleColor={pendingCount > 0 ? 'warning' : 'textSecondary'}
           onPress={() => router.push(`/tournaments/${id}/teams`)}
