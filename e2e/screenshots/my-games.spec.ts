@@ -13,8 +13,11 @@ import {
   formatSets,
   generateSchedule,
   getDateAfter,
+  getMatchAt,
   holdRequests,
   LONG_NAME,
+  openConsole,
+  openDirectPage,
   scoreEvents,
   test,
   type TestUser,
@@ -104,4 +107,48 @@ test('My games with a result that is not sent', async ({ openDevice }) => {
   await page.goto('/my-games');
   await expect(page.getByText('Result not sent yet')).toBeVisible();
   await captureScreen(page, 'my-games/unsent-result');
+});
+
+test('My games with points that the server refused', async ({ openDevice }) => {
+  const { scorer, organizer, tournament, match } = await createAssignedMatch();
+  const { page, connection } = await openDevice(scorer);
+  await openConsole(page, match.id);
+  await connection.cut();
+  await tapEvents(page, 'HHAH');
+  await page.goto('/my-games');
+
+  await organizer.api.DELETE('/tournaments/{tournamentId}/schedule', {
+    params: { path: { tournamentId: tournament.id } },
+  });
+  await connection.restore();
+  await page.reload();
+  await expect(page.getByText('This match was taken off the schedule')).toBeVisible();
+  await captureScreen(page, 'my-games/discarded-match');
+
+  const { matches } = await generateSchedule(organizer, tournament);
+  const { id } = await assignScorer(organizer, getMatchAt(matches, 0).id, scorer);
+  await openConsole(page, id);
+  await connection.cut();
+  await tapEvents(page, 'AAH');
+  await page.goto('/my-games');
+  await assignScorer(organizer, id, organizer);
+  await connection.restore();
+  await page.reload();
+  await expect(page.getByText('Your points didn’t count')).toBeVisible();
+  await captureScreen(page, 'my-games/rejected-log');
+});
+
+// A direct page, because a test device fails on the error that React logs for a crash.
+test('the crash screen, and recovery from it', async ({ browser, device }) => {
+  const page = await openDirectPage(browser, device);
+  await page.route('**/me/games', (route) => route.fulfill({ json: {} }));
+  await page.goto('/my-games');
+  await expect(page.getByRole('heading', { name: 'Net fault' })).toBeVisible();
+  await captureScreen(page, 'navigation/crash');
+
+  await page.unroute('**/me/games');
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(page.getByRole('tab', { name: 'My games' })).toBeVisible();
+  await page.close();
 });

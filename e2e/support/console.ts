@@ -30,6 +30,15 @@ export async function tapEvents(page: Page, notation: string) {
   }
 }
 
+/** Taps one half `count` times, at its position, which is quicker than locating it for each. */
+export async function tapPoints(page: Page, side: 'home' | 'away', count: number) {
+  const box = await page.getByTestId(`half-${side}`).boundingBox();
+  if (!box) throw new Error(`half-${side} is not visible`);
+  for (let tapCount = 0; tapCount < count; tapCount++) {
+    await page.mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+  }
+}
+
 export async function expectConsoleScore(page: Page, home: number, away: number) {
   await expect(page.getByTestId('score-home')).toHaveText(String(home));
   await expect(page.getByTestId('score-away')).toHaveText(String(away));

@@ -67,7 +67,7 @@ export async function createTypedTournament(
 }
 
 /** Returns a fixed-offset zone in which it is now between 11:00 and 12:00, whatever the hour. */
-function getLateMorningZone() {
+export function getLateMorningZone() {
   const offsetHours = 11 - moment.utc().hour();
   // The Etc zones have the opposite sign to their offset.
   const timeZone = `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;

@@ -22,3 +22,14 @@ export async function enterResults(organizer: TestUser, matches: Match[]) {
     await decideResult(organizer, id, { action: 'enter', setScores });
   }
 }
+
+/** Types a result for every match that has its teams and no result: the pools, or one round. */
+export async function enterOpenResults(organizer: TestUser, tournamentId: string) {
+  const { matches } = await getSchedule(organizer, tournamentId);
+  await enterResults(
+    organizer,
+    matches.filter(
+      ({ homeTeam, awayTeam, snapshot }) => homeTeam && awayTeam && snapshot.status === 'scheduled',
+    ),
+  );
+}
