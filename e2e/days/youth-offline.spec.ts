@@ -44,7 +44,7 @@ async function scoreRoundOffline(scorer: Device, matchCount: number) {
 
 async function finaliseAll(page: Page, resultCount: number) {
   await pressButton(page, `Finalise all ${resultCount}`);
-  await pressDialogButton(page, 'Finalise');
+  await pressDialogButton(page, 'Make them final');
   await expect(page.getByText(`${resultCount} results are final`)).toBeVisible();
 }
 

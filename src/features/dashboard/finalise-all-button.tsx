@@ -41,7 +41,7 @@ export function FinaliseAllButton() {
         isVisible={count > 0}
         title={translate('dashboard.confirmations.finaliseAllTitle', { count })}
         message={translate('dashboard.confirmations.finaliseAllMessage')}
-        confirmLabel={translate('dashboard.actions.finalise')}
+        confirmLabel={translate('dashboard.confirmations.finaliseAllConfirm')}
         onConfirm={finaliseSelected}
         onCancel={() => selectMatches([])}
       />

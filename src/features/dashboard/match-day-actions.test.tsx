@@ -46,7 +46,7 @@ test('finalises every waiting result at the version on screen', async () => {
   ]);
 
   await pressControl('Finalise all 2');
-  await pressControl('Finalise');
+  await pressControl('Make them final');
 
   await screen.findByText('2 results are final');
   expect(api.getRequests('POST', DECISION_PATH).map(({ body }) => body)).toEqual([

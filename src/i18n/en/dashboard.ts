@@ -81,6 +81,7 @@ export const dashboardStrings = {
     finaliseAllTitle: 'Finalise %{count} results?',
     finaliseAllMessage:
       'They count at once and can no longer be disputed. You can still correct one.',
+    finaliseAllConfirm: 'Make them final',
     allFinalised: '%{count} results are final',
   },
   actions: {
