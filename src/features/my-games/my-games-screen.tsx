@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { CourtIllustration, MatchCardSkeleton } from '@/components/volleyball';
 import { translate } from '@/i18n';
-import { useMyGamesQuery } from '@/queries/my-games';
+import { listTournamentsToApprove, useMyGamesQuery } from '@/queries/my-games';
 import { useLiveMatches } from '@/queries/snapshots';
 import { useStoredMatches } from '@/scoring';
 import { useLayout } from '@/theme';
@@ -66,6 +66,7 @@ function useTasks(myGames: MyGames): Tasks {
     storedLogs: storedMatches.filter(needsAttention),
     disputes: myGames.disputesToResolve,
     confirmations: myGames.resultsToConfirm,
+    approvals: listTournamentsToApprove(myGames),
     assignments: listScoringAssignments(useLiveMatches(myGames.matchesToScore), storedMatches),
   };
 }
