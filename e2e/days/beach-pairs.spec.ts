@@ -8,6 +8,7 @@ import {
   enrolNewCaptain,
   enterOpenResults,
   expect,
+  expectChampion,
   fillBasics,
   fillNewVenue,
   getCourtTile,
@@ -114,6 +115,6 @@ test('12 beach pairs on 3 courts, with one-set pools and a no-show, reach a cham
     await enterOpenResults(user, tournament.id);
   });
 
-  await expect(page.getByText('Champions')).toBeVisible();
-  await expect(captain.getByText('Champions')).toBeVisible();
+  await expectChampion(page);
+  await expectChampion(captain);
 });

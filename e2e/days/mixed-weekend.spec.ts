@@ -11,6 +11,7 @@ import {
   createUser,
   enterOpenResults,
   expect,
+  expectChampion,
   fillSetScores,
   getCourtTile,
   getLateMorningZone,
@@ -137,8 +138,9 @@ test('16 mixed teams over two days, with a late start, an injury and a correctio
     await page.getByRole('textbox', { name: 'Why it changes' }).fill('The sides were swapped.');
     await pressDialogButton(page, 'Save result');
     await expect(getCourtTile(page, 3)).toContainText('Club 5');
+    await expect(getCourtTile(page, 3)).not.toContainText('Club 4');
   });
 
   for (let round = 1; round <= 3; round++) await enterOpenResults(user, tournament.id);
-  await expect(page.getByText('Champions')).toBeVisible();
+  await expectChampion(page);
 });

@@ -6,6 +6,7 @@ import {
   createTournament,
   createUser,
   expect,
+  expectChampion,
   getCourtTile,
   inviteUser,
   pressButton,
@@ -99,5 +100,5 @@ test('7 typed under-16 teams, scored without a signal, reach a champion', async 
     await pressButton(page, /^Finalise .+ v /);
   });
 
-  await expect(page.getByText('Champions')).toBeVisible();
+  await expectChampion(page);
 });

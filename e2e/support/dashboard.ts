@@ -49,6 +49,10 @@ export async function fillSetScores(page: Page, ...setScores: [home: number, awa
   }
 }
 
+export function expectChampion(page: Page) {
+  return expect(page.getByText('Champions').filter({ visible: true })).toBeVisible();
+}
+
 export function getMatchAt(matches: Match[], index: number): Match {
   const match = matches[index];
   if (!match) throw new Error(`The schedule has ${matches.length} matches, none at index ${index}`);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import type { Side } from '@/api';
@@ -19,12 +19,16 @@ const MIN_TWO_DIGIT_POINTS = 10;
 export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
   const inputs = useRef<(TextInput | null)[]>([]);
   const values = form.visibleSets.flatMap(({ home, away }) => [home, away]);
+  const editedIndex = useRef<number | null>(null);
 
-  /** Two digits complete a score, so the next empty input takes the focus without a tap. */
-  function focusNextInput(inputIndex: number, points: number | null) {
-    const isComplete = points !== null && points >= MIN_TWO_DIGIT_POINTS;
-    if (isComplete && values[inputIndex + 1] === null) inputs.current[inputIndex + 1]?.focus();
-  }
+  // Two digits complete a score, so the next empty input takes the focus without a tap.
+  // It is an effect because the deciding set's inputs appear only with this render.
+  useEffect(() => {
+    const index = editedIndex.current;
+    editedIndex.current = null;
+    if (index === null || (values[index] ?? 0) < MIN_TWO_DIGIT_POINTS) return;
+    if (values[index + 1] === null) inputs.current[index + 1]?.focus();
+  });
 
   return (
     <Card>
@@ -55,7 +59,7 @@ export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
               hasError={isInvalid}
               onChange={(points) => {
                 form.setPoints(setIndex, side, points);
-                focusNextInput(inputIndex, points);
+                editedIndex.current = inputIndex;
               }}
             />
           );

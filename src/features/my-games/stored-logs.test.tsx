@@ -22,6 +22,7 @@ async function restartAfterRefusal(changeServer: (server: FakeScoringServer) => 
   await pressButtons(HOME_HALF);
   await waitFor(() => expect(screen.queryByTestId('score-home')).not.toBeOnTheScreen());
   services.scoring.stop();
+  screen.unmount();
   return renderScreen(MyGamesScreen, { adapters });
 }
 
