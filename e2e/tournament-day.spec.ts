@@ -55,7 +55,7 @@ async function enrolNewTeam(page: Page, invitePath: string, teamName: string) {
   await expect(page.getByText(`${teamName} is in!`)).toBeVisible();
 }
 
-async function generateFromDashboard(page: Page) {
+async function generateWithDefaults(page: Page) {
   await pressButton(page, 'Generate schedule');
   await pressButton(page, 'Generate');
   await expect(getCourtTile(page, 1)).toBeVisible();
@@ -93,8 +93,7 @@ test('a tournament runs from the wizard to its champion, with every role on its 
   });
 
   await test.step('the organizer schedules, and gives the court to the scorer', async () => {
-    await pressButton(organizer, 'Dashboard');
-    await generateFromDashboard(organizer);
+    await generateWithDefaults(organizer);
     await getCourtTile(organizer, 1).getByRole('button', { name: 'Assign scorer' }).click();
     await organizer.getByRole('switch', { name: /^All remaining matches/ }).click();
     await organizer.getByRole('radio', { name: 'Sara Bellini' }).click();
@@ -149,7 +148,7 @@ test('one account takes 7 typed teams to a champion, a result at a time', async 
   await pressDialogButton(page, 'Add 7 teams');
   await expect(page.getByRole('dialog')).toBeHidden();
   await pressButton(page, 'Back');
-  await generateFromDashboard(page);
+  await generateWithDefaults(page);
 
   const matchCount = 12;
   for (let playedCount = 0; playedCount < matchCount; playedCount++) {
