@@ -42,6 +42,7 @@ export type PlayerFailure = Schemas['PlayerFailure'];
 export type PlayerFailureReason = Schemas['PlayerFailureReason'];
 export type TeamCheck = Schemas['TeamCheck'];
 export type ScheduleSettings = Schemas['ScheduleSettings'];
+export type ScheduleShift = Schemas['ScheduleShift'];
 export type SchedulePreview = Schemas['SchedulePreview'];
 export type PoolPreview = Schemas['PoolPreview'];
 export type Schedule = Schemas['Schedule'];
