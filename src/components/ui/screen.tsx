@@ -82,7 +82,7 @@ export function Screen({
       </View>
       {footer ? (
         <View style={[styles.footerBar, { paddingBottom: bottomInset }, barStyle]}>
-          <View style={[column, styles.footer]}>{footer}</View>
+          <View style={[styles.column, styles.footer]}>{footer}</View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     paddingVertical: 14,
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.surfaceRaised,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },

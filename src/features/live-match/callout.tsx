@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   compactArtwork: { width: 52 },
   body: { minHeight: 68, alignContent: 'center', padding: spacing.md },
   // The status tag wraps below once less than this width is left for the name.
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
