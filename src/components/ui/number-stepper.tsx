@@ -17,12 +17,11 @@ type NumberInputProps = {
   onChange: (value: number | null) => void;
   hasError?: boolean;
   disabled?: boolean;
-  autoFocus?: boolean;
   ref?: Ref<TextInput>;
 };
 
 export function NumberInput(props: NumberInputProps) {
-  const { label, value, onChange, hasError, disabled, autoFocus, ref } = props;
+  const { label, value, onChange, hasError, disabled, ref } = props;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string) {
@@ -34,7 +33,6 @@ export function NumberInput(props: NumberInputProps) {
     <TextInput
       ref={ref}
       aria-label={label}
-      autoFocus={autoFocus}
       value={value === null ? '' : String(value)}
       onChangeText={handleChangeText}
       onFocus={() => setIsFocused(true)}

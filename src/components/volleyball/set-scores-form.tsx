@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 
 import type { Side } from '@/api';
@@ -20,6 +20,12 @@ export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
   const inputs = useRef<(TextInput | null)[]>([]);
   const values = form.visibleSets.flatMap(({ home, away }) => [home, away]);
   const editedIndex = useRef<number | null>(null);
+  const [startsEmpty] = useState(values[0] === null);
+
+  // Not `autoFocus`: a menu that closes as this form opens would take the focus back.
+  useEffect(() => {
+    if (startsEmpty) inputs.current[0]?.focus();
+  }, [startsEmpty]);
 
   // Two digits complete a score, so the next empty input takes the focus without a tap.
   // It is an effect because the deciding set's inputs appear only with this render.
@@ -53,7 +59,6 @@ export function SetScoresForm({ form, teamNames }: SetScoresFormProps) {
           return (
             <NumberInput
               ref={(input) => void (inputs.current[inputIndex] = input)}
-              autoFocus={inputIndex === 0 && score.home === null}
               label={`${setName}, ${teamNames[side]}`}
               value={score[side]}
               hasError={isInvalid}
