@@ -1,7 +1,8 @@
 import type { BrowserContext } from '@playwright/test';
 
 /** Chromium logs every failed request, including the refusals and outages that tests cause. */
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket (connection to|is already in CLOS))/;
 
 function isOutsideHost(url: string): boolean {
   const { protocol, hostname } = new URL(url);
