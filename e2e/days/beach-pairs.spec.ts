@@ -58,11 +58,13 @@ async function enrolPair(page: Page, inviteCode: string) {
   await expect(page.getByText('Reef Sharks is in!')).toBeVisible();
 }
 
-/** Types `keys` from the first input on, without a tap: two digits move to the next input. */
-async function typeResult(page: Page, courtNumber: number, keys: string) {
+/** Types `points` from the first input on, without a tap: two digits move to the next input. */
+async function typeResult(page: Page, courtNumber: number, points: number[]) {
   await chooseCourtAction(page, courtNumber, 'Enter result');
-  await expect(page.getByRole('textbox').first()).toBeFocused();
-  await page.keyboard.type(keys);
+  for (const [index, value] of points.entries()) {
+    await expect(page.getByRole('textbox').nth(index)).toBeFocused();
+    await page.keyboard.insertText(String(value));
+  }
   await pressDialogButton(page, 'Save result');
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -102,14 +104,14 @@ test('12 beach pairs on 3 courts, with one-set pools and a no-show, reach a cham
     await tapPoints(page, 'home', 21);
     await pressButton(page, 'Send result');
     await pressButton(page, 'Make it final');
-    await typeResult(page, 3, '2117');
+    await typeResult(page, 3, [21, 17]);
     await expect(page.getByText('5/23')).toBeVisible();
   });
 
   await test.step('two pool winners get a bye, and the bracket is best of 3', async () => {
     await enterOpenResults(user, tournament.id);
     await expect(getCourtTile(page, 1)).toContainText('Quarter-final 1');
-    await typeResult(page, 1, '211819211513');
+    await typeResult(page, 1, [21, 18, 19, 21, 15, 13]);
     await enterOpenResults(user, tournament.id);
     await enterOpenResults(user, tournament.id);
     await enterOpenResults(user, tournament.id);

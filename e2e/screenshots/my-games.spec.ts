@@ -17,7 +17,6 @@ import {
   holdRequests,
   LONG_NAME,
   openConsole,
-  openDirectPage,
   scoreEvents,
   test,
   type TestUser,
@@ -138,10 +137,18 @@ test('My games with points that the server refused', async ({ openDevice }) => {
   await captureScreen(page, 'my-games/rejected-log');
 });
 
-// A direct page, because a test device fails on the error that React logs for a crash.
+// Its own context, because a test device fails on the error that React logs for a crash.
 test('the crash screen, and recovery from it', async ({ browser, device }) => {
-  const page = await openDirectPage(browser, device);
-  await page.route('**/me/games', (route) => route.fulfill({ json: {} }));
+  const context = await browser.newContext({ storageState: await device.context.storageState() });
+  const page = await context.newPage();
+  // Without `tournaments`, the response is accepted and cached, and then fails to render.
+  const json = {
+    matchesToScore: [],
+    resultsToConfirm: [],
+    disputesToResolve: [],
+    upcomingMatches: [],
+  };
+  await page.route('**/me/games', (route) => route.fulfill({ json }));
   await page.goto('/my-games');
   await expect(page.getByRole('heading', { name: 'Net fault' })).toBeVisible();
   await captureScreen(page, 'navigation/crash');
@@ -150,5 +157,5 @@ test('the crash screen, and recovery from it', async ({ browser, device }) => {
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByRole('tab', { name: 'My games' })).toBeVisible();
-  await page.close();
+  await context.close();
 });
