@@ -77,7 +77,7 @@ export function ResultSummary({ log, state }: { log: LocalLog; state: MatchState
           <ListRow
             icon="list-outline"
             title={translate('console.summary.seePoints')}
-            onPress={() => router.push(`/matches/${match.id}/points`)}
+            onPress={() => router.navigate(`/matches/${match.id}/points`)}
           />
         )}
         {(isUnsent || status === 'awaiting') && (

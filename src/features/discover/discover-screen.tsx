@@ -25,7 +25,7 @@ export function DiscoverScreen() {
             icon="add"
             variant="secondary"
             size="small"
-            onPress={() => router.push('/tournaments/new')}
+            onPress={() => router.navigate('/tournaments/new')}
           />
         )
       }

@@ -21,7 +21,7 @@ export function TournamentCard({ tournament, isCompact, style }: TournamentCardP
   const { id, name, ageCategory, minWomenOnCourt, distanceKm } = tournament;
 
   return (
-    <Card isFlush onPress={() => router.push(`/tournaments/${id}`)} style={style}>
+    <Card isFlush onPress={() => router.navigate(`/tournaments/${id}`)} style={style}>
       <CourtArtwork
         surface={tournament.surface}
         framing="banner"

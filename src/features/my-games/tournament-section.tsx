@@ -18,7 +18,7 @@ function MyTournamentCard({ summary, role }: MyTournament) {
     startDate === endDate ? formatRelativeDate(startDate) : formatDateRange(startDate, endDate);
 
   return (
-    <Card isFlush onPress={() => router.push(`/tournaments/${id}`)}>
+    <Card isFlush onPress={() => router.navigate(`/tournaments/${id}`)}>
       <Row gap="none" align="stretch">
         <View style={isCompact ? styles.compactArtwork : styles.artwork}>
           <CourtArtwork surface={surface} style={StyleSheet.absoluteFill} />

@@ -12,6 +12,6 @@ export function useResumeConsole() {
   const [matchId] = useState(() => (isPlainLaunch ? findInterruptedMatchId() : null));
 
   useEffect(() => {
-    if (matchId) router.push(`/matches/${matchId}/console`);
+    if (matchId) router.navigate(`/matches/${matchId}/console`);
   }, [matchId]);
 }

@@ -58,18 +58,18 @@ export function ProfileScreen() {
                 formatDate(profile.birthDate, 'full'),
                 translate(`labels.gender.${profile.gender}`),
               )}
-              onPress={() => router.push('/account/edit')}
+              onPress={() => router.navigate('/account/edit')}
             />
             <ListRow
               icon="notifications-outline"
               title={translate('profile.notifications.title')}
               subtitle={translate('profile.notifications.summary', { count: enabledTopics.length })}
-              onPress={() => router.push('/account/notifications')}
+              onPress={() => router.navigate('/account/notifications')}
             />
             <ListRow
               icon="heart-outline"
               title={translate('profile.credits.title')}
-              onPress={() => router.push('/account/credits')}
+              onPress={() => router.navigate('/account/credits')}
             />
           </ListCard>
         </>
@@ -85,7 +85,7 @@ export function ProfileScreen() {
             icon="trash-outline"
             title={translate('profile.deletion.title')}
             isDestructive
-            onPress={() => router.push('/account/delete')}
+            onPress={() => router.navigate('/account/delete')}
           />
         </ListCard>
       </SplitView>

@@ -50,7 +50,7 @@ export function ConfirmActions({ detail, onDispute }: ConfirmActionsProps) {
     return (
       <Button
         label={translate('results.confirm.review')}
-        onPress={() => router.push(`/matches/${match.id}/review`)}
+        onPress={() => router.navigate(`/matches/${match.id}/review`)}
       />
     );
   }

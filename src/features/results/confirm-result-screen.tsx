@@ -27,13 +27,13 @@ function ResultLinks({ detail: { match, isOrganizer, isCaptain } }: { detail: Ma
       <ListRow
         icon="list-outline"
         title={translate('results.confirm.seePoints')}
-        onPress={() => router.push(`/matches/${match.id}/points`)}
+        onPress={() => router.navigate(`/matches/${match.id}/points`)}
       />
       {(canChangeScore || hasHistory) && (
         <ListRow
           icon={canChangeScore ? 'create-outline' : 'chatbox-outline'}
           title={translate(`results.confirm.${canChangeScore ? 'changeScore' : 'seeHistory'}`)}
-          onPress={() => router.push(`/matches/${match.id}/review`)}
+          onPress={() => router.navigate(`/matches/${match.id}/review`)}
         />
       )}
     </ListCard>

@@ -16,7 +16,7 @@ export function MyTeamsScreen() {
   const teamsQuery = useTeamListQuery();
   const columnCount = useCardColumnCount();
   useRefetchOnReturn(teamsQuery.refetch);
-  const openNewTeam = () => router.push('/teams/new');
+  const openNewTeam = () => router.navigate('/teams/new');
 
   const emptyState = (
     <EmptyState
@@ -26,7 +26,7 @@ export function MyTeamsScreen() {
       action={{ label: translate('teams.list.create'), onPress: openNewTeam }}
       secondaryAction={{
         label: translate('teams.list.joinWithInvite'),
-        onPress: () => router.push('/invite'),
+        onPress: () => router.navigate('/invite'),
       }}
     />
   );
@@ -60,7 +60,7 @@ export function MyTeamsScreen() {
                 <TeamCard
                   key={team.id}
                   team={team}
-                  onPress={() => router.push(`/teams/${team.id}`)}
+                  onPress={() => router.navigate(`/teams/${team.id}`)}
                 />
               ))}
             </Grid>

@@ -57,7 +57,7 @@ export function TeamScreen() {
           <Button
             icon="person-add-outline"
             label={translate('teams.invitePlayers')}
-            onPress={() => router.push(`/teams/${teamId}/share`)}
+            onPress={() => router.navigate(`/teams/${teamId}/share`)}
           />
         )
       }

@@ -50,16 +50,16 @@ export function TournamentFooter({ tournament, actions }: TournamentFooterProps)
 
   const buttons: Record<FooterAction, Omit<ButtonProps, 'label'>> = {
     openEnrolment: { icon: 'megaphone-outline', isLoading: isPending, onPress: openEnrolment },
-    shareInvite: { onPress: () => router.push(`/tournaments/${id}/share`) },
+    shareInvite: { onPress: () => router.navigate(`/tournaments/${id}/share`) },
     generateSchedule: { onPress: () => router.navigate(`/tournaments/${id}/schedule`) },
     dashboard: {
       icon: actions.length === 1 ? 'grid-outline' : undefined,
-      onPress: () => router.push(`/tournaments/${id}/dashboard`),
+      onPress: () => router.navigate(`/tournaments/${id}/dashboard`),
     },
     enrol: {
       disabled: status === 'draft' || openSpots === 0,
       disabledReason: translate(`tournament.actions.${status === 'draft' ? 'opensSoon' : 'full'}`),
-      onPress: () => router.push(`/tournaments/${id}/enrol`),
+      onPress: () => router.navigate(`/tournaments/${id}/enrol`),
     },
   };
 

@@ -104,7 +104,7 @@ export function ScorerSheet({ match }: { match: Match }) {
           size="small"
           onPress={() => {
             closeDialog();
-            router.push(`/tournaments/${match.tournamentId}/share`);
+            router.navigate(`/tournaments/${match.tournamentId}/share`);
           }}
         />
       </Notice>

@@ -24,7 +24,7 @@ export function useStartMatch(match: Match) {
   const { mutateAsync, isPending } = useMatchControlMutation(match, 'start');
 
   function handleStarted({ scorer }: Match) {
-    if (!scorer || scorer.id === userId) router.push(`/matches/${match.id}/console`);
+    if (!scorer || scorer.id === userId) router.navigate(`/matches/${match.id}/console`);
     else showToast(translate('dashboard.actions.started', { name: scorer.displayName }));
   }
 

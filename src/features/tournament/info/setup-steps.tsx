@@ -33,7 +33,7 @@ export function SetupSteps({ tournament, enrolments }: SetupStepsProps) {
           leading={<StepBadge number={2} isDone={openSpots === 0} />}
           title={translate('tournament.setup.inviteTitle')}
           subtitle={translate('tournament.setup.shareInvite')}
-          onPress={() => router.push(`/tournaments/${id}/share`)}
+          onPress={() => router.navigate(`/tournaments/${id}/share`)}
         />
         <ListRow
           leading={<StepBadge number={3} isDone={openSpots === 0} />}
@@ -47,13 +47,13 @@ export function SetupSteps({ tournament, enrolments }: SetupStepsProps) {
                 })
           }
           subtitleColor={pendingCount > 0 ? 'warning' : 'textSecondary'}
-          onPress={() => router.push(`/tournaments/${id}/teams`)}
+          onPress={() => router.navigate(`/tournaments/${id}/teams`)}
         />
         <ListRow
           leading={<StepBadge number={4} isDone={false} />}
           title={translate('tournament.actions.generateSchedule')}
           subtitle={translate(`tournament.setup.${canSchedule ? 'schedule' : 'scheduleBlocked'}`)}
-          onPress={canSchedule ? () => router.push(`/tournaments/${id}/schedule`) : undefined}
+          onPress={canSchedule ? () => router.navigate(`/tournaments/${id}/schedule`) : undefined}
         />
       </ListCard>
     </>
