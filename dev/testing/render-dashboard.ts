@@ -30,13 +30,14 @@ export const buildLiveMatch = (overrides: Parameters<typeof buildMatch>[0] = {})
 export function renderDashboard(
   matches: Match[],
   overrides: Parameters<typeof buildTournament>[0] = {},
+  scorers = [ORGANIZER, SCORER],
 ) {
   const tournament = buildTournament({ isOrganizer: true, status: 'running', ...overrides });
   const dispute = { matchId: 'match-1', reason: 'Set 2 ended 21–19.' };
   const api = createFakeApi()
     .on('GET', '/tournaments/{tournamentId}', tournament)
     .on('GET', SCHEDULE_PATH, buildSchedule({ matches }))
-    .on('GET', '/tournaments/{tournamentId}/scorers', [ORGANIZER, SCORER])
+    .on('GET', '/tournaments/{tournamentId}/scorers', scorers)
     .on('GET', '/tournaments/{tournamentId}/disputes', [dispute])
     .on('POST', DECISION_PATH, buildEndedMatch({ status: 'final', matchVersion: 9 }));
   return renderScreen(DashboardScreen, { api, params: { tournamentId: tournament.id } });

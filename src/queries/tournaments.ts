@@ -75,6 +75,12 @@ function useStoredTournamentMutation<Variables = void>(
   });
 }
 
+/** Returns a function that refetches every query of the tournament that is in use. */
+export function useRefreshTournament(tournamentId: string) {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: queryKeys.tournament(tournamentId) });
+}
+
 /** Creates a draft. Retries that carry the same `requestId` make one tournament. */
 export function usePublishTournamentMutation() {
   const api = useApi();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import moment from 'moment';
+import { RefreshControl } from 'react-native';
 
 import { buildEndedMatch, buildErrorResponse, buildMatch, buildSnapshot } from '@dev/testing';
 import { pressControl } from '@dev/testing/interactions';
@@ -86,6 +87,16 @@ test('a dispute shows its reason and leads to the review', async () => {
   await pressControl('Review Reef Sharks v Net Gains');
 
   expect(getPathname()).toBe('/matches/match-1/review');
+});
+
+test('pulling to refresh finds a scorer who has just opened the invite', async () => {
+  const { api } = await renderDashboard([buildMatch()], {}, [ORGANIZER]);
+  await screen.findByRole('button', { name: 'Enter result' });
+  api.on('GET', '/tournaments/{tournamentId}/scorers', [ORGANIZER, SCORER]);
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByRole('button', { name: 'Assign scorer' })).toBeOnTheScreen();
 });
 
 test('Finalise carries the version of the score on screen', async () => {

@@ -13,7 +13,7 @@ import { isBeforeSchedule } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useTournamentRoom } from '@/queries/rooms';
 import { useScheduleQuery } from '@/queries/schedule';
-import { useTournamentQuery } from '@/queries/tournaments';
+import { useRefreshTournament, useTournamentQuery } from '@/queries/tournaments';
 
 import { DashboardLayout } from './dashboard-layout';
 import { DashboardProvider } from './dashboard-provider';
@@ -30,7 +30,7 @@ export function DashboardScreen() {
   const { isStale } = useTournamentRoom(tournamentId, { isSettled: !isRunning });
   const error = tournamentQuery.error ?? scheduleQuery.error;
   const isFetching = tournamentQuery.isFetching || scheduleQuery.isFetching;
-  const refetch = () => Promise.all([tournamentQuery.refetch(), scheduleQuery.refetch()]);
+  const refetch = useRefreshTournament(tournamentId);
 
   const renderFrame = (children: ReactNode) => (
     <Screen
