@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import {
-  ApiError,
+  isConflict,
   unwrap,
   useApi,
   type Match,
@@ -78,8 +78,7 @@ function useTournamentMutation<Result, Variables = void>(
     mutationFn: sendRequest,
     onSuccess: invalidateTournament,
     onError(error) {
-      // A conflict means that the screen shows an outdated schedule.
-      if (error instanceof ApiError && error.status === 409) void invalidateTournament();
+      if (isConflict(error)) void invalidateTournament();
     },
   });
 }

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { ApiError, unwrap, useApi, type DecisionInput, type Match } from '@/api';
+import { isConflict, unwrap, useApi, type DecisionInput, type Match } from '@/api';
 
 import { queryKeys } from './keys';
 import { applyMatchSnapshot } from './snapshots';
@@ -36,8 +36,7 @@ export function useDecideResultMutation({ id, tournamentId }: Pick<Match, 'id' |
       invalidateResult();
     },
     onError(error) {
-      // A conflict means that the screen shows an outdated match.
-      if (error instanceof ApiError && error.status === 409) invalidateResult();
+      if (isConflict(error)) invalidateResult();
     },
   });
 }

@@ -1,10 +1,10 @@
 import { Controller, useForm } from 'react-hook-form';
 
-import { getErrorMessage, type GuestInput, type Team, type TeamMember } from '@/api';
+import type { GuestInput, Team, TeamMember } from '@/api';
 import { Button, DateField, FieldMessage, Select, Sheet, TextField } from '@/components/ui';
 import { GENDERS } from '@/components/volleyball';
 import { getToday, translate } from '@/i18n';
-import { applyFieldErrors, validateName } from '@/queries/form-errors';
+import { applyFormError, validateName } from '@/queries/form-errors';
 import { useSaveGuestMutation } from '@/queries/teams';
 
 type GuestSheetProps = {
@@ -44,11 +44,7 @@ export function GuestSheet({
         onSaved?.(team);
         onClose();
       },
-      onError(error) {
-        if (applyFieldErrors(error, setError, ['name', 'birthDate']).length === 0) {
-          setError('root', { message: getErrorMessage(error) });
-        }
-      },
+      onError: (error) => applyFormError(error, setError, ['name', 'birthDate']),
     });
   });
 

@@ -1,11 +1,11 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { Controller, useForm, type UseFormReturn } from 'react-hook-form';
 
-import { ApiError, getErrorMessage, type Team, type TeamInput } from '@/api';
+import { getFieldErrors, type Team, type TeamInput } from '@/api';
 import { FieldMessage, Select, TextField } from '@/components/ui';
 import { DISCIPLINES } from '@/components/volleyball';
 import { translate } from '@/i18n';
-import { applyFieldErrors, validateName } from '@/queries/form-errors';
+import { applyFormError, validateName } from '@/queries/form-errors';
 
 type TeamFormOptions = {
   defaultValues: TeamInput;
@@ -17,10 +17,10 @@ export function useTeamForm({ defaultValues, mutation, onSaved }: TeamFormOption
   const form = useForm<TeamInput>({ defaultValues });
 
   function showError(error: Error) {
-    if (error instanceof ApiError && error.fields.some(({ code }) => code === 'locked')) {
+    if (getFieldErrors(error).some(({ code }) => code === 'locked')) {
       form.setError('discipline', { message: translate('teams.form.disciplineLocked') });
-    } else if (applyFieldErrors(error, form.setError, ['name']).length === 0) {
-      form.setError('root', { message: getErrorMessage(error) });
+    } else {
+      applyFormError(error, form.setError, ['name']);
     }
   }
 

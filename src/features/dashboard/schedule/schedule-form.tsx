@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError, getErrorMessage, type Tournament } from '@/api';
+import { getErrorMessage, getFieldErrors, type Tournament } from '@/api';
 import { Button, Notice, Screen, Skeleton, SkeletonGroup, SplitView } from '@/components/ui';
 import { joinDetails, translate, translateFieldError } from '@/i18n';
 import { useGenerateScheduleMutation, useSchedulePreviewQuery } from '@/queries/dashboard';
@@ -13,7 +13,7 @@ import { createDefaultSettings, parseSettings, type SettingsErrors } from './sch
 import { SettingsFields } from './settings-fields';
 
 function toSettingsErrors(error: Error | null): SettingsErrors {
-  const fields = error instanceof ApiError ? error.fields : [];
+  const fields = getFieldErrors(error);
   return Object.fromEntries(fields.map((field) => [field.name, translateFieldError(field)]));
 }
 
