@@ -1,3 +1,4 @@
+export { canDispute } from './can-dispute';
 export { ChampionBanner } from './champion-banner';
 export { getConfirmationDeadline } from './confirmation-deadline';
 export { CourtArtwork, CourtIllustration } from './court-artwork';

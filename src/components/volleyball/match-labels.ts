@@ -1,5 +1,5 @@
 import type { BracketPosition, Match, MatchSnapshot, Side, SlotSource, TeamLabel } from '@/api';
-import { formatOrdinal, formatScore, translate } from '@/i18n';
+import { formatOrdinal, formatScore, formatVenueStart, joinDetails, translate } from '@/i18n';
 
 const NAMED_ROUNDS = ['final', 'semiFinal', 'quarterFinal'] as const;
 
@@ -84,4 +84,14 @@ export function getCurrentSetName({ status, setScores }: MatchSnapshot): string 
 export function describeMatch(match: MatchSides, snapshot: MatchSnapshot): string {
   const setScores = snapshot.setScores.map(formatScore);
   return [getMatchName(match), getStatusName(snapshot), ...setScores].join(', ');
+}
+
+/** "High Tide 2–0 Dune Crew". */
+export function formatResult(match: MatchSides, { setsWon }: MatchSnapshot): string {
+  return [getSideName(match, 'home'), formatScore(setsWon), getSideName(match, 'away')].join(' ');
+}
+
+/** "Pool A · 11:00 · Court 1". */
+export function formatBooking(match: Match): string {
+  return joinDetails(getStageName(match), formatVenueStart(match.scheduledAt), match.court.label);
 }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Match } from '@/api';
 import { Button, Row, Text, Touchable } from '@/components/ui';
-import { getMatchName, getStageName } from '@/components/volleyball';
+import { formatResult, getMatchName, getStageName } from '@/components/volleyball';
 import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { sizes } from '@/theme';
@@ -10,7 +10,6 @@ import { sizes } from '@/theme';
 import { useFinaliseResult } from './actions/use-match-commands';
 import { useDashboard } from './dashboard-context';
 import { FinaliseAllButton } from './finalise-all-button';
-import { formatResult } from './matches/format-result';
 import { QueueCard } from './queue-card';
 
 export function ConfirmationQueue() {

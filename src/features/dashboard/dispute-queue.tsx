@@ -2,13 +2,12 @@ import { useRouter } from 'expo-router';
 
 import type { Decision, Match } from '@/api';
 import { Button, Column, EmptyState, Text } from '@/components/ui';
-import { getMatchName, getStageName } from '@/components/volleyball';
+import { formatResult, getMatchName, getStageName } from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
 import { useDisputesQuery } from '@/queries/dashboard';
 import { useMatchSnapshot } from '@/queries/snapshots';
 
 import { useDashboard } from './dashboard-context';
-import { formatResult } from './matches/format-result';
 import { QueueCard } from './queue-card';
 
 export function DisputeQueue() {

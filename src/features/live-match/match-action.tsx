@@ -2,13 +2,14 @@ import { useRouter, type Href } from 'expo-router';
 
 import type { MatchDetail } from '@/api';
 import { Button, type ButtonProps } from '@/components/ui';
+import { canDispute } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
 type MatchAction = Omit<ButtonProps, 'onPress'> & { href: Href };
 
 /** Returns the one job that the user has in this match, if any. */
 export function getMatchAction(detail: MatchDetail): MatchAction | undefined {
-  const { match, isOrganizer, isScorer, isConfirmer, isCaptain } = detail;
+  const { match, isOrganizer, isScorer, isConfirmer } = detail;
   const { status } = match.snapshot;
 
   if (isScorer && (status === 'scheduled' || status === 'live')) {
@@ -26,9 +27,7 @@ export function getMatchAction(detail: MatchDetail): MatchAction | undefined {
   if (isConfirmer && status === 'awaiting_confirmation') {
     return { label: translate('liveMatch.actions.confirm'), href: `/matches/${match.id}/confirm` };
   }
-  // An undo after the last set returns a match to live, and its result can still be disputed.
-  const isReopened = status === 'live' && match.snapshot.endedAt !== undefined;
-  if (isCaptain && (status === 'awaiting_confirmation' || isReopened)) {
+  if (canDispute(detail)) {
     return {
       label: translate('liveMatch.actions.dispute'),
       variant: 'secondary',

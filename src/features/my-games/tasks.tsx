@@ -1,21 +1,12 @@
 import type { Match, MyTournament } from '@/api';
 import { useNow } from '@/components/ui';
-import { getConfirmationDeadline, getMatchName, getSideName } from '@/components/volleyball';
-import { formatDuration, formatScore, formatSetScores, joinDetails, translate } from '@/i18n';
+import { formatResult, getConfirmationDeadline, getMatchName } from '@/components/volleyball';
+import { formatDuration, formatSetScores, joinDetails, translate } from '@/i18n';
 import type { StoredMatch } from '@/scoring';
 
 import { TaskCard } from './task-card';
 
 const HOUR_MS = 60 * 60_000;
-
-function describeResult(match: Match): string {
-  const { setScores, setsWon } = match.snapshot;
-  return translate('myGames.tasks.result', {
-    home: getSideName(match, 'home'),
-    score: match.rules.bestOf === 1 ? formatSetScores(setScores) : formatScore(setsWon),
-    away: getSideName(match, 'away'),
-  });
-}
 
 export function ConfirmTask({ match }: { match: Match }) {
   const remainingMs = getConfirmationDeadline(match.snapshot) - useNow(60_000);
@@ -24,7 +15,7 @@ export function ConfirmTask({ match }: { match: Match }) {
   return (
     <TaskCard
       title={translate('myGames.tasks.confirm')}
-      detail={joinDetails(describeResult(match), timeLeft)}
+      detail={joinDetails(formatResult(match, match.snapshot), timeLeft)}
       icon="checkmark-done"
       color="accent"
       href={`/matches/${match.id}/confirm`}
@@ -36,7 +27,7 @@ export function DisputeTask({ match }: { match: Match }) {
   return (
     <TaskCard
       title={translate('myGames.tasks.resolve')}
-      detail={joinDetails(describeResult(match), match.tournamentName)}
+      detail={joinDetails(formatResult(match, match.snapshot), match.tournamentName)}
       icon="flag"
       color="danger"
       href={`/matches/${match.id}/review`}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { MatchDetail } from '@/api';
 import { Button, Row } from '@/components/ui';
+import { canDispute } from '@/components/volleyball';
 import {
   AcceptResultButton,
   type AcceptAction,
@@ -12,14 +13,6 @@ function getAcceptAction({ match, isConfirmer, isOrganizer }: MatchDetail): Acce
   if (match.snapshot.status !== 'awaiting_confirmation') return null;
   if (isConfirmer) return 'confirm';
   return isOrganizer ? 'finalise' : null;
-}
-
-/** A dispute stays possible after the scorer reopens a match that had ended. */
-function canDispute({ match, isCaptain }: MatchDetail): boolean {
-  const { status, endedAt } = match.snapshot;
-  return (
-    isCaptain && (status === 'awaiting_confirmation' || (status === 'live' && Boolean(endedAt)))
-  );
 }
 
 interface ConfirmActionsProps {

@@ -2,14 +2,14 @@ import { useState } from 'react';
 
 import { getErrorMessage, type DecisionInput, type Match } from '@/api';
 import { Button, ConfirmDialog, Row, showToast } from '@/components/ui';
-import { getSideName } from '@/components/volleyball';
+import { formatResult } from '@/components/volleyball';
 import { formatScore, translate } from '@/i18n';
 import { useDecideResultMutation } from '@/queries/results';
 import { findResultError } from '@/scoring/rules/result-validation';
 
 function UpholdDialog({ match, onClose }: { match: Match; onClose: () => void }) {
   const decideResult = useDecideResultMutation(match);
-  const { status, matchVersion, setsWon } = match.snapshot;
+  const { status, matchVersion } = match.snapshot;
   const decision: DecisionInput =
     status === 'disputed'
       ? { action: 'resolve' }
@@ -29,9 +29,7 @@ function UpholdDialog({ match, onClose }: { match: Match; onClose: () => void })
   return (
     <ConfirmDialog
       title={translate('results.review.upholdTitle', {
-        home: getSideName(match, 'home'),
-        score: formatScore(setsWon),
-        away: getSideName(match, 'away'),
+        result: formatResult(match, match.snapshot),
       })}
       message={translate('results.review.upholdMessage')}
       confirmLabel={translate('results.review.upholdConfirm')}

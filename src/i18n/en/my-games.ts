@@ -25,7 +25,6 @@ export const myGamesStrings = {
     discardedDetail: 'Show the organizer your score',
     rejected: 'Your points didn’t count',
     rejectedDetail: 'See why',
-    result: '%{home} %{score} %{away}',
   },
   scoring: {
     youScore: 'You score',

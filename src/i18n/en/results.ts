@@ -56,7 +56,7 @@ export const resultsStrings = {
     captainOf: '%{team}’s captain',
     setScore: 'Set the score',
     uphold: 'Uphold %{score}',
-    upholdTitle: 'Uphold %{home} %{score} %{away}?',
+    upholdTitle: 'Uphold %{result}?',
     upholdMessage: 'The result becomes final, and standings update.',
     upholdConfirm: 'Uphold the result',
     decided: 'The result is final',

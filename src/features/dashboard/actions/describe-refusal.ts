@@ -1,8 +1,6 @@
 import { ApiError, getErrorMessage } from '@/api';
-import { getMatchName } from '@/components/volleyball';
+import { formatBooking, getMatchName } from '@/components/volleyball';
 import { translate, translateFieldError } from '@/i18n';
-
-import { formatBooking } from '../matches/format-result';
 
 /** Returns the message for a failed action, naming the match that stands in its way, if any. */
 export function describeRefusal(error: Error): string {

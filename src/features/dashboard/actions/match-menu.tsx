@@ -2,13 +2,12 @@ import { useRouter } from 'expo-router';
 
 import type { Match, MatchStatus } from '@/api';
 import { ActionSheet, type SheetAction } from '@/components/ui';
-import { getMatchName, getStatusName } from '@/components/volleyball';
+import { formatBooking, getMatchName, getStatusName } from '@/components/volleyball';
 import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 
 import { hasBothTeams } from '../courts/court-state';
 import { useDashboard, type MatchDialogType } from '../dashboard-context';
-import { formatBooking } from '../matches/format-result';
 import { useScorerLabel } from '../matches/use-scorer-label';
 import { useFinaliseResult, useStartMatch } from './use-match-commands';
 

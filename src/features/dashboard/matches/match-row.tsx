@@ -2,7 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import type { Match, MatchSnapshot } from '@/api';
 import { Button, Column, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
-import { describeMatch, getMatchName, getStageName, getStatusName } from '@/components/volleyball';
+import {
+  describeMatch,
+  formatBooking,
+  formatResult,
+  getMatchName,
+  getStageName,
+  getStatusName,
+} from '@/components/volleyball';
 import {
   formatSetScores,
   formatVenueDay,
@@ -15,7 +22,6 @@ import { useMatchSnapshot } from '@/queries/snapshots';
 import { spacing, useLayout } from '@/theme';
 
 import { useDashboard } from '../dashboard-context';
-import { formatBooking, formatResult } from './format-result';
 
 /** The points, after any status other than that of a played, final result. */
 function describeScore(snapshot: MatchSnapshot): string {
