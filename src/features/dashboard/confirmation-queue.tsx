@@ -7,7 +7,7 @@ import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { sizes } from '@/theme';
 
-import { useFinaliseResult } from './actions/use-match-commands';
+import { useFinaliseCommand } from './actions/use-match-commands';
 import { useDashboard } from './dashboard-context';
 import { FinaliseAllButton } from './finalise-all-button';
 import { QueueCard } from './queue-card';
@@ -28,7 +28,7 @@ export function ConfirmationQueue() {
 function ConfirmationEntry({ match }: { match: Match }) {
   const { openDialog } = useDashboard();
   const snapshot = useMatchSnapshot(match);
-  const { finaliseResult, isFinalising } = useFinaliseResult(match);
+  const { finaliseResult, isFinalising } = useFinaliseCommand(match);
 
   return (
     <Row wrap gap="sm" justify="flex-end">

@@ -9,7 +9,7 @@ import { useMatchSnapshot } from '@/queries/snapshots';
 import { hasBothTeams } from '../courts/court-state';
 import { useDashboard, type MatchDialogType } from '../dashboard-context';
 import { useScorerLabel } from '../matches/use-scorer-label';
-import { useFinaliseResult, useStartMatch } from './use-match-commands';
+import { useFinaliseCommand, useStartCommand } from './use-match-commands';
 
 type ActionName = keyof ReturnType<typeof useMatchActions>;
 
@@ -47,8 +47,8 @@ function useMatchActions(match: Match) {
   const { openDialog } = useDashboard();
   const { status } = useMatchSnapshot(match);
   const { isOwnMatch } = useScorerLabel(match);
-  const { startMatch } = useStartMatch(match);
-  const { finaliseResult } = useFinaliseResult(match);
+  const { startMatch } = useStartCommand(match);
+  const { finaliseResult } = useFinaliseCommand(match);
   const createOpener = (type: MatchDialogType) => () => openDialog({ type, matchId: match.id });
   const openReview = () => router.navigate(`/matches/${match.id}/review`);
   const opensConsole = isOwnMatch && status === 'live';

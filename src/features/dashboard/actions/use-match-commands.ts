@@ -18,7 +18,7 @@ function showRefusal(error: Error) {
 }
 
 /** Starts `match`, and opens the console when the organizer is its scorer. */
-export function useStartMatch(match: Match) {
+export function useStartCommand(match: Match) {
   const router = useRouter();
   const userId = useAccount()?.id;
   const { mutateAsync, isPending } = useMatchControlMutation(match, 'start');
@@ -41,7 +41,7 @@ export function useStartMatch(match: Match) {
 }
 
 /** Finalises the score that is on screen; the server refuses if it has changed since. */
-export function useFinaliseResult(match: Match) {
+export function useFinaliseCommand(match: Match) {
   const { matchVersion } = useMatchSnapshot(match);
   const { mutateAsync, isPending } = useDecideResultMutation(match);
   return {

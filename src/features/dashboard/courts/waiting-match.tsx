@@ -6,7 +6,7 @@ import { getStageName } from '@/components/volleyball';
 import { formatVenueStart, joinDetails, translate } from '@/i18n';
 import { spacing } from '@/theme';
 
-import { useStartMatch } from '../actions/use-match-commands';
+import { useStartCommand } from '../actions/use-match-commands';
 import { useDashboard } from '../dashboard-context';
 import { useScorerLabel } from '../matches/use-scorer-label';
 import { computeDelayMs, hasBothTeams } from './court-state';
@@ -58,7 +58,7 @@ function BusyTeamWarning({ match }: { match: Match }) {
 
 function StartButtons({ match, isUrgent }: { match: Match; isUrgent: boolean }) {
   const { hasOtherScorers, openDialog } = useDashboard();
-  const { startMatch, isStarting } = useStartMatch(match);
+  const { startMatch, isStarting } = useStartCommand(match);
   const mainProps = {
     fill: true,
     size: 'small',
