@@ -50,6 +50,10 @@ export function getSideTeam(match: MatchSides, side: Side): TeamLabel | undefine
   return side === 'home' ? match.homeTeam : match.awayTeam;
 }
 
+export function hasBothTeams({ homeTeam, awayTeam }: MatchSides): boolean {
+  return homeTeam !== undefined && awayTeam !== undefined;
+}
+
 /** The team's name or, while a bracket slot is unfilled, its source: "1st Pool A". */
 export function getSideName(match: MatchSides, side: Side): string {
   const team = getSideTeam(match, side);

@@ -2,7 +2,7 @@ import { useRouter, type Href } from 'expo-router';
 
 import type { MatchDetail } from '@/api';
 import { Button, type ButtonProps } from '@/components/ui';
-import { canDispute } from '@/components/volleyball';
+import { canDispute, hasBothTeams } from '@/components/volleyball';
 import { translate } from '@/i18n';
 
 type MatchAction = Omit<ButtonProps, 'onPress'> & { href: Href };
@@ -17,7 +17,7 @@ export function getMatchAction(detail: MatchDetail): MatchAction | undefined {
     return {
       label: translate(`liveMatch.actions.${name}`),
       href: `/matches/${match.id}/console`,
-      disabled: !match.homeTeam || !match.awayTeam,
+      disabled: !hasBothTeams(match),
       disabledReason: translate('liveMatch.actions.teamsUnknown'),
     };
   }

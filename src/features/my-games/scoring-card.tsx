@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, Tag, Text, useNow } from '@/components/ui';
+import { hasBothTeams } from '@/components/volleyball';
 import { joinDetails, translate } from '@/i18n';
 import type { StoredMatch } from '@/scoring';
 
@@ -35,7 +36,7 @@ export function ScoringCard({ assignment }: { assignment: ScoringAssignment }) {
       <Button
         size="small"
         label={translate(`myGames.scoring.${action}`)}
-        disabled={!match.homeTeam || !match.awayTeam}
+        disabled={!hasBothTeams(match)}
         disabledReason={translate('myGames.scoring.teamsUnknown')}
         onPress={() => router.navigate(`/matches/${match.id}/console`)}
       />

@@ -2,11 +2,10 @@ import { useRouter } from 'expo-router';
 
 import type { Match, MatchStatus } from '@/api';
 import { ActionSheet, type SheetAction } from '@/components/ui';
-import { formatBooking, getMatchName, getStatusName } from '@/components/volleyball';
+import { formatBooking, getMatchName, getStatusName, hasBothTeams } from '@/components/volleyball';
 import { formatSetScores, joinDetails, translate } from '@/i18n';
 import { useMatchSnapshot } from '@/queries/snapshots';
 
-import { hasBothTeams } from '../courts/court-state';
 import { useDashboard, type MatchDialogType } from '../dashboard-context';
 import { useScorerLabel } from '../matches/use-scorer-label';
 import { useFinaliseCommand, useStartCommand } from './use-match-commands';

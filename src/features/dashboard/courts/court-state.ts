@@ -20,7 +20,3 @@ export function computeDelayMs({ scheduledAt }: Match, now: number): number {
   const delayMinutes = Math.max(0, moment(now).diff(scheduledAt, 'minutes'));
   return moment.duration(delayMinutes, 'minutes').asMilliseconds();
 }
-
-export function hasBothTeams({ homeTeam, awayTeam }: Match): boolean {
-  return homeTeam !== undefined && awayTeam !== undefined;
-}

@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 
 import type { Match, TeamLabel } from '@/api';
 import { Button, DetailLine, Row, Text } from '@/components/ui';
-import { getStageName } from '@/components/volleyball';
+import { getStageName, hasBothTeams } from '@/components/volleyball';
 import { formatVenueStart, joinDetails, translate } from '@/i18n';
 import { spacing } from '@/theme';
 
 import { useStartCommand } from '../actions/use-match-commands';
 import { useDashboard } from '../dashboard-context';
 import { useScorerLabel } from '../matches/use-scorer-label';
-import { computeDelayMs, hasBothTeams } from './court-state';
+import { computeDelayMs } from './court-state';
 import { TileMatch } from './tile-match';
 
 /** The next match of a court that is not in play, with the buttons that get it going. */

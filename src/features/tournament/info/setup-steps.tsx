@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Enrolment, Tournament } from '@/api';
 import { Icon, ListCard, ListRow, SectionLabel, Text } from '@/components/ui';
+import { MIN_POOL_SIZE } from '@/components/volleyball/pool-format';
 import { translate } from '@/i18n';
 import { colors, radii } from '@/theme';
-
-const MIN_TEAM_COUNT = 2;
 
 type SetupStepsProps = { tournament: Tournament; enrolments: Enrolment[] };
 
@@ -15,7 +14,7 @@ export function SetupSteps({ tournament, enrolments }: SetupStepsProps) {
   const router = useRouter();
   const { id, status, confirmedCount, openSpots, settings } = tournament;
   const isOpen = status === 'open';
-  const canSchedule = isOpen && confirmedCount >= MIN_TEAM_COUNT;
+  const canSchedule = isOpen && confirmedCount >= MIN_POOL_SIZE;
   const pendingCount = enrolments.filter((enrolment) => enrolment.status === 'pending').length;
 
   return (
