@@ -61,6 +61,14 @@ module.exports = defineConfig([
     ignores: ['**/*.test.{ts,tsx}'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, devZone] }],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens a screen once on a double tap.',
+        },
+      ],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document', 'localStorage'],
     },
   },
