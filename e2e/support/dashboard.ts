@@ -3,6 +3,7 @@ import moment from 'moment';
 
 import type { Match } from '@/api';
 
+import { pressButton, pressDialogButton } from './interactions';
 import { assignScorer, decideResult, formatSets, scoreEvents } from './matches';
 import {
   addOrganizerTeams,
@@ -14,7 +15,6 @@ import {
   type TournamentOptions,
 } from './tournaments';
 import { createUser, type TestUser } from './users';
-import { pressButton } from './wizard';
 
 export async function openDashboard(page: Page, tournamentId: string) {
   await page.goto(`/tournaments/${tournamentId}/dashboard`);
@@ -29,10 +29,6 @@ export function getCourtTile(page: Page, courtNumber: number) {
 export async function chooseCourtAction(page: Page, courtNumber: number, action: string) {
   await getCourtTile(page, courtNumber).getByRole('button').first().click();
   await pressDialogButton(page, action);
-}
-
-export function pressDialogButton(page: Page, name: string | RegExp) {
-  return page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseMenuAction(page: Page, action: string) {

@@ -7,6 +7,7 @@ export * from './connection';
 export * from './console';
 export * from './environment';
 export * from './fixtures';
+export * from './interactions';
 export * from './location';
 export * from './matches';
 export * from './schedule';

@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './interactions';
 
 /** Fills in the wizard's first step, for one day: the 15th of next month. */
 export async function fillBasics(page: Page, name: string) {

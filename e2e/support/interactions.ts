@@ -1,0 +1,9 @@
+import type { Page } from '@playwright/test';
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function pressDialogButton(page: Page, name: string | RegExp) {
+  return page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
+}
