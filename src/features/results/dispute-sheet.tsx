@@ -1,12 +1,11 @@
 import { useForm } from 'react-hook-form';
 
 import type { Match } from '@/api';
+import { ReasonField } from '@/components/results';
 import { Button, FieldMessage, Sheet, showToast } from '@/components/ui';
 import { translate } from '@/i18n';
+import { applyFormError } from '@/queries/form-errors';
 import { useDecideResultMutation } from '@/queries/results';
-
-import { showDecisionError } from './decision-errors';
-import { ReasonField } from './reason-field';
 
 interface DisputeSheetProps {
   match: Match;
@@ -27,7 +26,7 @@ export function DisputeSheet({ match, isVisible, onClose }: DisputeSheetProps) {
           onClose();
           showToast(translate('results.dispute.sent'));
         },
-        onError: (error) => showDecisionError(error, setError),
+        onError: (error) => applyFormError(error, setError, ['reason']),
       },
     ),
   );

@@ -118,12 +118,6 @@ export const dashboardStrings = {
     discardHint: 'Reopens enrolment',
     discardLocked: 'Not possible once a match has started',
   },
-  refusals: {
-    schedule_clash: 'That clashes with %{match} (%{details}). Pick another time or court.',
-    dependent_match_started:
-      'That would replace a team in %{match} (%{details}), which has already started.',
-    schedule_started: '%{match} (%{details}) has started, so the schedule has to stay.',
-  },
   scorer: {
     wholeCourt: 'All remaining matches on %{court}',
     search: 'Search by name',
@@ -205,19 +199,6 @@ export const dashboardStrings = {
     done: 'Moved to %{time}, %{court}',
   },
   result: {
-    type: 'How it ended',
-    forfeitSide: 'Who did not play',
-    retiredSide: 'Who stopped playing',
-    both: 'Neither team played',
-    fixScore: 'Fix the marked set',
-    chooseSide: 'Choose the team',
-    forfeitHint: 'They lose every set to nil and earn no table points.',
-    bothHint: 'A loss for each, with no sets or points.',
-    scoreSoFar: 'Score when they stopped',
-    retiredHint: 'They keep their points. The other team gets what it needs to win.',
-    alreadyWon: 'That match is already won. Enter it as played.',
-    reason: 'Why it changes',
-    reasonHint: 'Both captains can read this.',
     submit: 'Save result',
     saved: 'Result saved',
     corrected: 'Result corrected',

@@ -42,6 +42,13 @@ export const errorsStrings = {
     internal_error: 'Something went wrong on our side. Try again in a moment.',
     mail_unavailable: 'We couldn’t send the e-mail. Try again in a moment.',
   },
+  /** Replaces `codes` when the response names the match that stands in the way. */
+  conflicts: {
+    schedule_clash: 'That clashes with %{match} (%{details}). Pick another time or court.',
+    dependent_match_started:
+      'That would replace a team in %{match} (%{details}), which has already started.',
+    schedule_started: '%{match} (%{details}) has started, so the schedule has to stay.',
+  },
   /** Keyed by the API's FieldErrorCode. */
   fields: {
     required: 'Fill this in',

@@ -2,12 +2,11 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import type { Match } from '@/api';
 import { ConfirmDialog } from '@/components/ui';
-import { getMatchName } from '@/components/volleyball';
+import { describeRefusal, getMatchName } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useDiscardScheduleMutation, useMatchControlMutation } from '@/queries/dashboard';
 
 import { useDashboard } from '../dashboard-context';
-import { describeRefusal } from './describe-refusal';
 import { useFinishAction } from './use-finish-action';
 
 export function HandOverDialog({ match }: { match: Match }) {

@@ -2,12 +2,11 @@ import { useState } from 'react';
 
 import type { Match, MatchSlot } from '@/api';
 import { DateField, Select, Sheet, TimeField } from '@/components/ui';
-import { getMatchName } from '@/components/volleyball';
+import { getMatchName, SubmitFooter } from '@/components/volleyball';
 import { formatVenueStart, formatVenueTime, getVenueDate, translate } from '@/i18n';
 import { useRescheduleMatchMutation } from '@/queries/dashboard';
 
 import { useDashboard } from '../dashboard-context';
-import { SubmitFooter } from './submit-footer';
 import { useFinishAction } from './use-finish-action';
 
 export function RescheduleSheet({ match }: { match: Match }) {

@@ -12,7 +12,7 @@ import {
   Sheet,
   SwitchRow,
 } from '@/components/ui';
-import { getMatchName } from '@/components/volleyball';
+import { describeRefusal, getMatchName } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import {
   useAssignCourtScorerMutation,
@@ -21,7 +21,6 @@ import {
 } from '@/queries/dashboard';
 
 import { useDashboard } from '../dashboard-context';
-import { describeRefusal } from './describe-refusal';
 import { ScorerList } from './scorer-list';
 import { useFinishAction } from './use-finish-action';
 

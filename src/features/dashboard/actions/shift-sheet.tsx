@@ -11,13 +11,13 @@ import {
   Sheet,
   SwitchRow,
 } from '@/components/ui';
+import { SubmitFooter } from '@/components/volleyball';
 import { isInRange } from '@/components/volleyball/pool-format';
 import { formatDuration, formatVenueStart, getVenueDate, translate } from '@/i18n';
 import { useShiftScheduleMutation } from '@/queries/dashboard';
 
 import { computeDelayMs } from '../courts/court-state';
 import { useDashboard } from '../dashboard-context';
-import { SubmitFooter } from './submit-footer';
 import { useFinishAction } from './use-finish-action';
 
 const DIRECTIONS = ['later', 'earlier'] as const;

@@ -2,13 +2,12 @@ import { useRouter } from 'expo-router';
 
 import { NetworkError, type Match } from '@/api';
 import { showToast } from '@/components/ui';
+import { describeRefusal } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useMatchControlMutation } from '@/queries/dashboard';
 import { useDecideResultMutation } from '@/queries/results';
 import { useMatchSnapshot } from '@/queries/snapshots';
 import { useAccount } from '@/session';
-
-import { describeRefusal } from './describe-refusal';
 
 // These commands use `mutateAsync` because their button unmounts when the match's status changes,
 // and the callbacks of `mutate` do not run after an unmount.

@@ -2,13 +2,12 @@ import { useState } from 'react';
 
 import type { TeamLabel } from '@/api';
 import { ConfirmDialog, ListRow, Sheet } from '@/components/ui';
-import { getPoolName, TeamCrest } from '@/components/volleyball';
+import { describeRefusal, getPoolName, TeamCrest } from '@/components/volleyball';
 import { translate } from '@/i18n';
 import { useWithdrawRunningTeamMutation } from '@/queries/dashboard';
 
 import { useDashboard } from '../dashboard-context';
 import { SearchableList } from '../row-list';
-import { describeRefusal } from './describe-refusal';
 import { useFinishAction } from './use-finish-action';
 
 export function WithdrawSheet() {

@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { getErrorMessage, getFieldErrors, type Tournament } from '@/api';
 import { Button, Notice, Screen, Skeleton, SkeletonGroup, SplitView } from '@/components/ui';
+import { SubmitFooter } from '@/components/volleyball';
 import { joinDetails, translate, translateFieldError } from '@/i18n';
 import { useGenerateScheduleMutation, useSchedulePreviewQuery } from '@/queries/dashboard';
 import { useEnrolmentsQuery } from '@/queries/enrolments';
 import { radii, useLayout } from '@/theme';
 
-import { SubmitFooter } from '../actions/submit-footer';
 import { PreviewPools, PreviewSummary, PreviewWarnings } from './schedule-preview';
 import { createDefaultSettings, parseSettings, type SettingsErrors } from './schedule-settings';
 import { SettingsFields } from './settings-fields';

@@ -1,6 +1,7 @@
 import { ApiError, getErrorMessage } from '@/api';
-import { formatBooking, getMatchName } from '@/components/volleyball';
 import { translate, translateFieldError } from '@/i18n';
+
+import { formatBooking, getMatchName } from './match-labels';
 
 /** Returns the message for a failed action, naming the match that stands in its way, if any. */
 export function describeRefusal(error: Error): string {
@@ -9,7 +10,7 @@ export function describeRefusal(error: Error): string {
   const namesMatch =
     code === 'schedule_clash' || code === 'dependent_match_started' || code === 'schedule_started';
   if (namesMatch && body.conflictingMatch) {
-    return translate(`dashboard.refusals.${code}`, {
+    return translate(`errors.conflicts.${code}`, {
       match: getMatchName(body.conflictingMatch),
       details: formatBooking(body.conflictingMatch),
     });

@@ -1,6 +1,13 @@
 import { useState } from 'react';
 
-import type { ConcedingSide, DecisionInput, Match, MatchSnapshot, ResultType } from '@/api';
+import type {
+  ConcedingSide,
+  DecisionInput,
+  Match,
+  MatchSnapshot,
+  ResultType,
+  SetScore,
+} from '@/api';
 import {
   useSetScoresForm,
   type SetScoresFormState,
@@ -20,7 +27,7 @@ const CONCEDING_SIDES: Record<ResultType, ConcedingSide[]> = {
 function toRetirementForm(form: SetScoresFormState, { rules }: Match): SetScoresFormState {
   const { filledSets, visibleSets, setScores } = form;
   if (setScores) {
-    return { ...form, setScores: null, problem: translate('dashboard.result.alreadyWon') };
+    return { ...form, setScores: null, problem: translate('results.entry.alreadyWon') };
   }
   const error = findResultError(rules, filledSets);
   const isLastSetOpen =
@@ -45,28 +52,30 @@ function getPlayedScores({ eventCount, resultType, setScores }: MatchSnapshot) {
   return resultType === 'played' || (!resultType && eventCount > 0) ? setScores : [];
 }
 
-/** Holds a typed result. While `problem` is set, `result` is incomplete. */
-export function useResultForm(match: Match, snapshot: MatchSnapshot) {
-  const [resultType, setResultType] = useState<ResultType>(snapshot.resultType ?? 'played');
+/**
+ * Holds a typed result, which starts from `proposedScores` or else from the match's own result.
+ * While `problem` is set, `result` is incomplete.
+ */
+export function useResultForm(match: Match, snapshot: MatchSnapshot, proposedScores?: SetScore[]) {
+  const initialType = proposedScores ? 'played' : (snapshot.resultType ?? 'played');
+  const [resultType, setResultType] = useState<ResultType>(initialType);
   const [selectedSide, selectSide] = useState(snapshot.concedingSide);
-  const playedForm = useSetScoresForm(match.rules, getPlayedScores(snapshot));
+  const playedForm = useSetScoresForm(match.rules, proposedScores ?? getPlayedScores(snapshot));
   const scoresForm = resultType === 'retired' ? toRetirementForm(playedForm, match) : playedForm;
   const sideOptions = CONCEDING_SIDES[resultType];
   const concedingSide = sideOptions.find((side) => side === selectedSide);
   const hasScores = resultType !== 'forfeit';
 
   const result: Result = {
-    resultType,
+    resultType: resultType === 'played' ? undefined : resultType,
     concedingSide,
     setScores: hasScores ? (scoresForm.setScores ?? undefined) : undefined,
   };
   const sideProblem =
-    sideOptions.length > 0 && !concedingSide ? translate('dashboard.result.chooseSide') : undefined;
+    sideOptions.length > 0 && !concedingSide ? translate('results.entry.chooseSide') : undefined;
   // The form shows an illegal set's problem beside that set.
   const scoresProblem =
-    scoresForm.invalidSetIndex === null
-      ? scoresForm.problem
-      : translate('dashboard.result.fixScore');
+    scoresForm.invalidSetIndex === null ? scoresForm.problem : translate('results.entry.fixScore');
 
   return {
     result,

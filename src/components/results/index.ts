@@ -1,0 +1,2 @@
+export { ReasonField } from './reason-field';
+export { ResultEntrySheet } from './result-entry-sheet';
