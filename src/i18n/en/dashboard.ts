@@ -89,6 +89,7 @@ export const dashboardStrings = {
     startNow: 'Start now',
     startYourself: 'You score it, on this device',
     started: 'Started. %{name} is scoring.',
+    startedOffline: 'No signal. Your points are sent when it is back.',
     openConsole: 'Open console',
     assignScorer: 'Assign scorer',
     changeScorer: 'Change scorer',

@@ -29,8 +29,9 @@ export function useStartCommand(match: Match) {
 
   // An assigned match is stored on the device, and its first synced point starts it.
   function handleFailure(error: Error) {
-    if (error instanceof NetworkError && match.scorer?.id === userId) handleStarted(match);
-    else showRefusal(error);
+    if (!(error instanceof NetworkError) || match.scorer?.id !== userId) return showRefusal(error);
+    showToast(translate('dashboard.actions.startedOffline'));
+    handleStarted(match);
   }
 
   return {
