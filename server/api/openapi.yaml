@@ -235,7 +235,7 @@ paths:
     post:
       operationId: createFacility
       tags: [places]
-      description: Adds a facility and its courts.
+      description: Adds a facility and its courts. Repeating a request returns the same facility.
       requestBody:
         required: true
         content:
@@ -434,7 +434,7 @@ paths:
     post:
       operationId: createTeam
       tags: [teams]
-      description: Creates a team with the user as its captain.
+      description: Creates a team with the user as its captain, or returns the one that the user captains with this name and discipline.
       requestBody:
         required: true
         content:
@@ -544,7 +544,7 @@ paths:
     post:
       operationId: addGuest
       tags: [teams]
-      description: Captain only. Adds a member who has no account.
+      description: Captain only. Adds a member who has no account, under a name that no other guest has.
       requestBody:
         required: true
         content:

@@ -85,7 +85,7 @@ func TestFacilityOfAPrivateOrDraftTournamentIsListedOnlyForItsCreator(t *testing
 	server := apptest.Start(t)
 	organizer, stranger := server.CreateUser("Olivia"), server.CreateUser("Sam")
 	organizer.CreateOpenTournament(apptest.MakePrivate)
-	organizer.CreateDraftTournament()
+	organizer.CreateDraftTournament(setCourtCount(organizer, 3))
 
 	assert.Len(t, searchFacilityNames(organizer, ""), 2)
 	assert.Empty(t, searchFacilityNames(stranger, "q=bagno"))

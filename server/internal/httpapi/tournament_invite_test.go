@@ -136,6 +136,19 @@ func TestRegenerationKeepsEnrolledCaptains(t *testing.T) {
 	invite.stranger.Get(invite.path).RequireSuccess()
 }
 
+func TestRegenerationKeepsTheOrganizersSubscription(t *testing.T) {
+	t.Parallel()
+	invite := createPrivateInvite(t)
+	tournamentID := invite.stranger.OpenTournamentInvite(invite.code).ID
+	organizerSocket, linkHolderSocket := invite.organizer.WatchTournament(tournamentID), invite.stranger.WatchTournament(tournamentID)
+	invite.regenerate()
+	linkHolderSocket.ReadUntil("refused")
+
+	invite.organizer.AddOrganizerTeams(tournamentID, "Reef Sharks")
+
+	assert.Equal(t, "tournament_changed", organizerSocket.ReadNext().Type)
+}
+
 func TestRegenerationEndsALinkHoldersSubscription(t *testing.T) {
 	t.Parallel()
 	invite := createPrivateInvite(t)

@@ -47,7 +47,7 @@ func TestTournamentDatesDoNotShiftWithItsTimeZone(t *testing.T) {
 func TestTournamentListsOnlyItsCourtsWithTheVenueFirst(t *testing.T) {
 	t.Parallel()
 	organizer := apptest.Start(t).CreateUser("Olivia")
-	annex, venue := organizer.CreateFacility(apptest.BuildFacilityInput(3)), organizer.CreateFacility(apptest.BuildFacilityInput(3))
+	annex, venue := organizer.CreateFacility(apptest.BuildFacilityInput(2)), organizer.CreateFacility(apptest.BuildFacilityInput(3))
 
 	tournament := organizer.CreateDraftTournament(func(input *api.TournamentInput) {
 		input.CourtIds = []uuid.UUID{venue.Courts[1].ID, annex.Courts[0].ID, venue.Courts[2].ID}

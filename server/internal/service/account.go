@@ -61,6 +61,11 @@ func (s *Service) RegisterPushToken(ctx context.Context, userID uuid.UUID, token
 	return nil
 }
 
+func lockUser(ctx context.Context, tx *transaction, userID uuid.UUID) (database.User, error) {
+	user, err := tx.LockUser(ctx, userID)
+	return user, replaceNoRows(err, NewError(api.ErrorCodeUnauthorized, "the account is deleted"))
+}
+
 func buildAccount(user database.User) api.Account {
 	account := api.Account{
 		ID:    user.ID,

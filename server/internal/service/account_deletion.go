@@ -51,8 +51,7 @@ func lockUserForDeletion(ctx context.Context, tx *transaction, userID uuid.UUID)
 	if err := tx.ReleaseMatchesOfScorer(ctx, userID); err != nil {
 		return database.User{}, err
 	}
-	user, err := tx.LockUser(ctx, userID)
-	return user, replaceNoRows(err, NewError(api.ErrorCodeUnauthorized, "the account is already deleted"))
+	return lockUser(ctx, tx, userID)
 }
 
 func applyTeamEffect(ctx context.Context, tx *transaction, plan teamDeletionPlan) error {

@@ -3,10 +3,12 @@ package service
 import (
 	"cmp"
 	"context"
+	"errors"
 	"slices"
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"sideout/api"
 	"sideout/internal/database"
@@ -19,24 +21,43 @@ const (
 )
 
 // CreateFacility adds a facility and its courts, listed only for userID until a public tournament uses it.
+// If userID has added an identical one, as after a lost response, it returns that facility.
 func (s *Service) CreateFacility(ctx context.Context, userID uuid.UUID, input api.FacilityInput) (api.Facility, error) {
 	var v validator
-	name := v.cleanName("name", input.Name)
-	address := v.cleanLine("address", input.Address, maxAddressLength)
+	input.Name = v.cleanName("name", input.Name)
+	input.Address = v.cleanLine("address", input.Address, maxAddressLength)
 	if err := v.getError(); err != nil {
 		return api.Facility{}, err
 	}
 	return runTransactionWithResult(ctx, s, func(tx *transaction) (api.Facility, error) {
-		facility, err := tx.InsertFacility(ctx, database.InsertFacilityParams{
-			Name: name, Address: address, SearchText: geo.FoldText(name + " " + address),
-			Lat: input.Lat, Lng: input.Lng, Surface: input.Surface, CreatedBy: userID,
+		// The lock makes a retry wait for the request that it repeats.
+		if _, err := lockUser(ctx, tx, userID); err != nil {
+			return api.Facility{}, err
+		}
+		facility, err := tx.GetIdenticalFacility(ctx, database.GetIdenticalFacilityParams{
+			CreatedBy: userID, Name: input.Name, Address: input.Address,
+			Lat: input.Lat, Lng: input.Lng, Surface: input.Surface, CourtCount: input.CourtCount,
 		})
+		if errors.Is(err, pgx.ErrNoRows) {
+			facility, err = insertFacility(ctx, tx, userID, input)
+		}
 		if err != nil {
 			return api.Facility{}, err
 		}
-		courts, err := tx.InsertCourts(ctx, database.InsertCourtsParams{FacilityID: facility.ID, CourtCount: input.CourtCount})
+		courts, err := tx.ListFacilityCourts(ctx, []uuid.UUID{facility.ID})
 		return buildFacility(facility, courts), err
 	})
+}
+
+func insertFacility(ctx context.Context, tx *transaction, userID uuid.UUID, input api.FacilityInput) (database.Facility, error) {
+	facility, err := tx.InsertFacility(ctx, database.InsertFacilityParams{
+		Name: input.Name, Address: input.Address, SearchText: geo.FoldText(input.Name + " " + input.Address),
+		Lat: input.Lat, Lng: input.Lng, Surface: input.Surface, CreatedBy: userID,
+	})
+	if err != nil {
+		return facility, err
+	}
+	return facility, tx.InsertCourts(ctx, database.InsertCourtsParams{FacilityID: facility.ID, CourtCount: input.CourtCount})
 }
 
 // SearchFacilities returns the facilities listed for userID that contain every word of query, nearest to origin

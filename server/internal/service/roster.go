@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"slices"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -73,6 +74,10 @@ func (members roster) selectMembers(memberIDs []uuid.UUID) roster {
 
 func (members roster) containsUser(userID uuid.UUID) bool {
 	return slices.ContainsFunc(members, func(member rosterMember) bool { return isSameID(member.UserID, userID) })
+}
+
+func (members roster) containsGuest(name string) bool {
+	return slices.ContainsFunc(members, func(member rosterMember) bool { return member.isGuest() && strings.EqualFold(member.name, name) })
 }
 
 func (members roster) requireBelowMaxSize() error {

@@ -2,8 +2,10 @@ package service
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/oapi-codegen/runtime/types"
 
 	"sideout/api"
@@ -33,7 +35,8 @@ func (s *Service) GetTeam(ctx context.Context, userID, teamID uuid.UUID) (api.Te
 	return loadTeam(ctx, s.queries, userID, teamID)
 }
 
-// CreateTeam creates a team whose captain and first member is the user.
+// CreateTeam creates a team whose captain and first member is the user. If the user already captains one
+// with this name and discipline, as after a lost response, it returns that team.
 func (s *Service) CreateTeam(ctx context.Context, userID uuid.UUID, input api.TeamInput) (api.Team, error) {
 	var v validator
 	name := v.cleanName("name", input.Name)
@@ -41,17 +44,31 @@ func (s *Service) CreateTeam(ctx context.Context, userID uuid.UUID, input api.Te
 		return api.Team{}, err
 	}
 	return runTransactionWithResult(ctx, s, func(tx *transaction) (api.Team, error) {
-		team, err := tx.InsertTeam(ctx, database.InsertTeamParams{
-			Name: name, Discipline: input.Discipline, CaptainID: userID, InviteCode: rules.GenerateInviteCode(),
+		// The lock makes a retry wait for the request that it repeats.
+		if _, err := lockUser(ctx, tx, userID); err != nil {
+			return api.Team{}, err
+		}
+		teamID, err := tx.GetCaptainedTeamIDByName(ctx, database.GetCaptainedTeamIDByNameParams{
+			CaptainID: userID, Name: name, Discipline: input.Discipline,
 		})
+		if errors.Is(err, pgx.ErrNoRows) {
+			teamID, err = insertTeam(ctx, tx, userID, name, input.Discipline)
+		}
 		if err != nil {
 			return api.Team{}, err
 		}
-		if err := tx.InsertUserMember(ctx, database.InsertUserMemberParams{TeamID: team.ID, UserID: userID}); err != nil {
-			return api.Team{}, err
-		}
-		return loadTeam(ctx, tx.Queries, userID, team.ID)
+		return loadTeam(ctx, tx.Queries, userID, teamID)
 	})
+}
+
+func insertTeam(ctx context.Context, tx *transaction, captainID uuid.UUID, name string, discipline api.Discipline) (uuid.UUID, error) {
+	team, err := tx.InsertTeam(ctx, database.InsertTeamParams{
+		Name: name, Discipline: discipline, CaptainID: captainID, InviteCode: rules.GenerateInviteCode(),
+	})
+	if err != nil {
+		return uuid.Nil, err
+	}
+	return team.ID, tx.InsertUserMember(ctx, database.InsertUserMemberParams{TeamID: team.ID, UserID: captainID})
 }
 
 // UpdateTeam sets the name, and the discipline unless the team is in an unfinished tournament.

@@ -10,12 +10,16 @@ import (
 	"sideout/internal/database"
 )
 
-// AddGuest adds a member who has no account.
+// AddGuest adds a member who has no account. It refuses another guest's name, since it cannot tell
+// a retry after a lost response from a second player of that name.
 func (s *Service) AddGuest(ctx context.Context, userID, teamID uuid.UUID, input api.GuestInput) (api.Team, error) {
 	return s.editTeam(ctx, userID, teamID, func(tx *transaction, team lockedTeam) error {
 		name, birthDate, err := cleanGuestInput(input, tx.now)
 		if err != nil {
 			return err
+		}
+		if team.members.containsGuest(name) {
+			return NewValidationError(api.FieldError{Name: "name", Code: api.FieldErrorCodeDuplicate, Value: &name})
 		}
 		if err := team.members.requireBelowMaxSize(); err != nil {
 			return err

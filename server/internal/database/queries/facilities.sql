@@ -3,11 +3,16 @@ INSERT INTO facilities (name, address, search_text, lat, lng, surface, created_b
 VALUES (@name, @address, @search_text, @lat, @lng, @surface, @created_by::uuid)
 RETURNING *;
 
--- name: InsertCourts :many
+-- name: GetIdenticalFacility :one
+SELECT * FROM facilities
+WHERE created_by = @created_by::uuid AND name = @name AND address = @address AND lat = @lat AND lng = @lng
+    AND surface = @surface AND (SELECT count(*) FROM courts WHERE facility_id = facilities.id) = @court_count::integer
+LIMIT 1;
+
+-- name: InsertCourts :exec
 INSERT INTO courts (facility_id, label, sort_index)
 SELECT @facility_id, 'Court ' || court_number, court_number - 1
-FROM generate_series(1, @court_count::integer) AS court_number
-RETURNING *;
+FROM generate_series(1, @court_count::integer) AS court_number;
 
 -- name: ListFacilityCourts :many
 SELECT * FROM courts WHERE facility_id = ANY(@facility_ids::uuid[]) ORDER BY sort_index;

@@ -3,6 +3,11 @@ INSERT INTO teams (name, discipline, captain_id, invite_code)
 VALUES (@name, @discipline, @captain_id::uuid, @invite_code::text)
 RETURNING *;
 
+-- name: GetCaptainedTeamIDByName :one
+SELECT id FROM teams
+WHERE captain_id = @captain_id::uuid AND name = @name AND discipline = @discipline AND deleted_at IS NULL
+LIMIT 1;
+
 -- name: ListTeamsOfMember :many
 SELECT teams.* FROM teams JOIN team_members ON team_members.team_id = teams.id
 WHERE team_members.user_id = @user_id::uuid AND teams.deleted_at IS NULL

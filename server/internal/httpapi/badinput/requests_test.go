@@ -58,7 +58,7 @@ var requestBuilders = map[string]func(f fixture) validRequest{
 	"uploadTeamLogo":    func(f fixture) validRequest { return f.buildTeamRequest(nil) },
 	"createTeam":        func(fixture) validRequest { return validRequest{body: teamInput} },
 	"updateTeam":        func(f fixture) validRequest { return f.buildTeamRequest(teamInput) },
-	"addGuest":          func(f fixture) validRequest { return f.buildTeamRequest(guestInput) },
+	"addGuest":          fixture.buildNewGuestRequest,
 	"updateGuest":       func(f fixture) validRequest { return f.buildTeamRequest(guestInput) },
 	"updateMemberRole":  func(f fixture) validRequest { return f.buildTeamRequest(api.MemberRoleInput{Role: api.MemberRoleAny}) },
 	"transferCaptaincy": fixture.buildCaptainChange,
@@ -113,18 +113,24 @@ func (f fixture) buildSearch() validRequest {
 	}}
 }
 
+func (f fixture) buildNewGuestRequest() validRequest {
+	request := f.buildTeamRequest(guestInput)
+	request.isSingleUse = true
+	return request
+}
+
 func (f fixture) buildTeamRequest(body any) validRequest {
-	team := f.user.AddGuest(f.user.CreateTeam(teamInput.Name, teamInput.Discipline).ID, guestInput)
+	team := f.user.AddGuest(f.user.CreateTeam(uuid.NewString(), teamInput.Discipline).ID, api.GuestInput{Name: "Tom"})
 	return validRequest{parameters: values{"teamId": team.ID, "memberId": team.Members[1].ID}, body: body}
 }
 
 func (f fixture) buildCaptainChange() validRequest {
-	team := f.user.CreateTeam(teamInput.Name, teamInput.Discipline, f.server.CreateUser("Marta"))
+	team := f.user.CreateTeam(uuid.NewString(), teamInput.Discipline, f.server.CreateUser("Marta"))
 	return validRequest{parameters: values{"teamId": team.ID}, body: api.CaptainInput{MemberID: team.Members[1].ID}, isSingleUse: true}
 }
 
 func (f fixture) buildEnrolmentInput() api.EnrolmentInput {
-	return apptest.BuildEnrolmentInput(f.user.CreateOpenTournament().ID, f.user.CreateTeam(teamInput.Name, teamInput.Discipline))
+	return apptest.BuildEnrolmentInput(f.user.CreateOpenTournament().ID, f.user.CreateTeam(uuid.NewString(), teamInput.Discipline))
 }
 
 func (f fixture) buildPlayerChange() validRequest {
