@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
   result: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
