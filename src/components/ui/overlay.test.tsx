@@ -14,10 +14,10 @@ function pressScrim() {
   fireEvent.press(screen.getByTestId('scrim', { includeHiddenElements: true }));
 }
 
-async function renderSheet() {
+async function renderSheet({ isSaving = false } = {}) {
   const onClose = jest.fn();
   await renderScreen(() => (
-    <Sheet title="Add a guest" onClose={onClose}>
+    <Sheet title="Add a guest" isSaving={isSaving} onClose={onClose}>
       <Text>Name</Text>
     </Sheet>
   ));
@@ -33,6 +33,12 @@ it('closes a sheet when its scrim is pressed', async () => {
   const onClose = await renderSheet();
   pressScrim();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a sheet open while it is saving', async () => {
+  const onClose = await renderSheet({ isSaving: true });
+  pressScrim();
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('only dismisses the keyboard when the scrim is pressed while typing', async () => {

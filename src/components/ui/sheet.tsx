@@ -21,6 +21,8 @@ export type SheetProps = {
   subtitle?: string;
   /** Asks before closing, so that a stray tap on the scrim loses nothing that was typed. */
   hasChanges?: boolean;
+  /** Keeps the sheet open, so that a failure of its request is seen. */
+  isSaving?: boolean;
   onClose: () => void;
   /** Stays visible below the scrolling content. */
   footer?: ReactNode;
@@ -37,17 +39,23 @@ function OpenSheet({
   preserveTitleCase,
   subtitle,
   hasChanges,
+  isSaving,
   onClose,
   footer,
   children,
 }: SheetProps) {
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const requestClose = hasChanges ? () => setIsConfirmingClose(true) : onClose;
   const { isTablet, isShort } = useLayout();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isTablet || isKeyboardVisible ? 0 : insets.bottom;
   const barStyle = isShort && isKeyboardVisible && styles.hiddenBar;
+
+  function requestClose() {
+    if (isSaving) return;
+    if (hasChanges) setIsConfirmingClose(true);
+    else onClose();
+  }
 
   return (
     <Overlay label={title} position={isTablet ? 'center' : 'bottom'} onClose={requestClose}>

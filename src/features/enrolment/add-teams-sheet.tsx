@@ -44,6 +44,7 @@ export function AddTeamsSheet({ isVisible, tournament, onClose }: AddTeamsSheetP
       isVisible={isVisible}
       title={translate('enrolment.addTeams.title')}
       subtitle={translate('labels.openSpots', { count: tournament.openSpots })}
+      isSaving={mutation.isPending}
       onClose={onClose}
       footer={
         <Button

@@ -36,6 +36,7 @@ export function DisputeSheet({ match, isVisible, onClose }: DisputeSheetProps) {
       isVisible={isVisible}
       title={translate('results.dispute.title')}
       subtitle={translate('results.dispute.subtitle')}
+      isSaving={decideResult.isPending}
       onClose={onClose}
       footer={
         <>

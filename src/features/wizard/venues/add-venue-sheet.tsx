@@ -77,6 +77,7 @@ export function AddVenueSheet(props: AddVenueSheetProps) {
       isVisible={isVisible}
       title={translate('wizard.venue.title')}
       subtitle={translate('wizard.venue.subtitle')}
+      isSaving={addFacility.isPending}
       onClose={onClose}
       footer={
         <>
