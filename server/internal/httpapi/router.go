@@ -17,9 +17,6 @@ import (
 	"sideout/internal/service"
 )
 
-// compressionLevel is gzip's fastest; a large schedule still shrinks to about a tenth.
-const compressionLevel = 1
-
 // operationTimeout includes the time to receive an upload.
 const operationTimeout = time.Minute
 
@@ -79,13 +76,6 @@ func resolveClientIP(trustedProxies []string) func(http.Handler) http.Handler {
 		return middleware.ClientIPFromRemoteAddr
 	}
 	return middleware.ClientIPFromXFF(trustedProxies...)
-}
-
-// compressResponse skips the answer to a point, where gzip would take a tenth of the time to save 200 bytes.
-func compressResponse(document *openapi3.T) func(http.Handler) http.Handler {
-	return middleware.Maybe(middleware.Compress(compressionLevel, "application/json"), func(r *http.Request) bool {
-		return findRoute(document, r).Operation.OperationID != "appendEvents"
-	})
 }
 
 // limitDuration cancels an operation's queries after operationTimeout.
