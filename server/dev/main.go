@@ -15,6 +15,7 @@ import (
 	"syscall"
 
 	"sideout/dev/demo"
+	"sideout/dev/devclock"
 	"sideout/dev/devdb"
 	"sideout/dev/devredis"
 	"sideout/dev/fakepush"
@@ -69,7 +70,7 @@ func run(isTemporary bool) error {
 	if err != nil {
 		return fmt.Errorf("parse PORT: %w", err)
 	}
-	var clock demo.Clock
+	var clock devclock.Clock
 	application, err := app.New(ctx, app.Options{Now: clock.Now, PushGateway: fakepush.New(), Config: config.Config{
 		DatabaseURL:           databaseURL,
 		DatabasePoolSize:      8,

@@ -54,7 +54,7 @@ func (s *seeder) scoreMatch(ctx context.Context, match api.Match, log []rules.Ev
 	// The first event is sent by itself, so that the match's start and its end have their own times.
 	deviceID := uuid.New()
 	for _, batchEvents := range [][]api.PointEvent{events[:1], events[1:]} {
-		s.clock.setTime(batchEvents[len(batchEvents)-1].DeviceTime)
+		s.setTime(batchEvents[len(batchEvents)-1].DeviceTime)
 		batch := api.EventBatch{DeviceID: deviceID, ScoringEpoch: match.Snapshot.ScoringEpoch, Events: batchEvents}
 		if snapshot, err = s.service.AppendEvents(ctx, s.people.volunteerID, match.ID, batch); err != nil {
 			return snapshot, err

@@ -17,7 +17,7 @@ type openTournamentPlan struct {
 }
 
 func (s *seeder) seedOpenTournaments(ctx context.Context) error {
-	s.clock.setTime(s.now)
+	s.setTime(s.now)
 	saturday := s.now.AddDate(0, 0, 7-int(s.now.Weekday()+1)%7)
 	plans := []openTournamentPlan{
 		planIndoorMixed(saturday),

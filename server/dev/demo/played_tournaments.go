@@ -92,7 +92,7 @@ func (s *seeder) beginThirdRound(ctx context.Context, matches []api.Match) error
 			return err
 		}
 	}
-	s.clock.setTime(s.now)
+	s.setTime(s.now)
 	// Everything that has not started moves later, and then the demo team's match moves back.
 	if err := s.service.ShiftSchedule(ctx, s.people.organizerID, ownMatch.TournamentID, api.ScheduleShift{Minutes: 40}); err != nil {
 		return err

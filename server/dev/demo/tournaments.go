@@ -48,7 +48,7 @@ func (s *seeder) openTournament(ctx context.Context, settings api.TournamentInpu
 
 // scheduleTournament enrols every pair, lets the scorers in by the invite, and generates a schedule that starts at startsAt.
 func (s *seeder) scheduleTournament(ctx context.Context, name string, venue api.FacilityInput, startsAt time.Time) (uuid.UUID, error) {
-	s.clock.setTime(startsAt.AddDate(0, 0, -3))
+	s.setTime(startsAt.AddDate(0, 0, -3))
 	settings := buildSettings(name, startsAt)
 	settings.EndDate = convertToDate(startsAt.Add(5 * time.Hour))
 	tournamentID, err := s.openTournament(ctx, settings, venue)
