@@ -1,5 +1,6 @@
 import { advanceUntilIdle, SCORER_ID, startMatch } from '@dev/testing/scoring/scoring-match';
 import { offlineNetwork, sleep, workingNetwork } from '@dev/testing/scoring/simulated-device';
+import formatOneRecords from '@dev/testing/scoring/stored-format-1.json';
 
 import { getLogKey } from './stored-format';
 
@@ -75,6 +76,21 @@ test('a log is not cleared in storage before its rejected copy is written', asyn
   await advanceUntilIdle();
 
   expect(Object.values(server.record.rejectedLogs).flat()).toHaveLength(2);
+});
+
+// The fixture is what released builds wrote to phones, so it is never regenerated.
+test('a log stored in format 1 opens with its score and its pending events', async () => {
+  const { device } = await startMatch();
+  device.network = offlineNetwork;
+  for (const [key, record] of Object.entries(formatOneRecords)) {
+    device.storedItems.set(key, JSON.stringify(record));
+  }
+
+  device.restart();
+  await advanceUntilIdle();
+
+  expect(device.getScore()).toEqual({ home: 2, away: 1 });
+  expect(device.getPendingCount()).toBe(4);
 });
 
 test('a record in an unknown format is copied aside before a download replaces it', async () => {
