@@ -14,23 +14,32 @@ const COMPACT_ARTWORK_HEIGHT = 52;
 type TournamentCardProps = {
   tournament: TournamentSummary;
   isCompact?: boolean;
+  hasArtwork?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function TournamentCard({ tournament, isCompact, style }: TournamentCardProps) {
+export function TournamentCard({
+  tournament,
+  isCompact,
+  hasArtwork = true,
+  style,
+}: TournamentCardProps) {
   const { id, name, ageCategory, minWomenOnCourt, distanceKm } = tournament;
+  const dates = formatDateRange(tournament.startDate, tournament.endDate);
 
   return (
     <Card isFlush onPress={() => router.navigate(`/tournaments/${id}`)} style={style}>
-      <CourtArtwork
-        surface={tournament.surface}
-        framing="banner"
-        height={isCompact ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT}
-      >
-        <View style={styles.date}>
-          <Text variant="tag">{formatDateRange(tournament.startDate, tournament.endDate)}</Text>
-        </View>
-      </CourtArtwork>
+      {hasArtwork && (
+        <CourtArtwork
+          surface={tournament.surface}
+          framing="banner"
+          height={isCompact ? COMPACT_ARTWORK_HEIGHT : ARTWORK_HEIGHT}
+        >
+          <View style={styles.date}>
+            <Text variant="tag">{dates}</Text>
+          </View>
+        </CourtArtwork>
+      )}
       <Column gap="sm" justify="space-between" style={styles.content}>
         <Column gap="xs">
           <Text variant="heading" preserveCase numberOfLines={isCompact ? 1 : 2}>
@@ -47,7 +56,9 @@ export function TournamentCard({ tournament, isCompact, style }: TournamentCardP
         </Column>
         <Row align="flex-end">
           <Row fill wrap>
-            <Tag label={translate(`labels.discipline.${tournament.discipline}`)} />
+            <Tag
+              label={hasArtwork ? translate(`labels.discipline.${tournament.discipline}`) : dates}
+            />
             {!isCompact && (ageCategory !== 'open' || minWomenOnCourt === 0) && (
               <Tag label={translate(`labels.ageCategory.${ageCategory}`)} />
             )}

@@ -93,12 +93,16 @@ function VenuePreview({ venue }: { venue: Venue }) {
   // The next card shows at the edge when there is one.
   const nextCardInset = venue.length > 1 ? spacing.lg : 0;
   const width = Math.min(MAX_CARD_WIDTH, layout.width - 2 * spacing.screen - nextCardInset);
+  // On a small screen the taller card would cover the selected marker.
+  const hasArtwork = !layout.isCompact && !layout.isShort;
   return (
     <FlatList
       horizontal
       data={venue}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <TournamentCard isCompact tournament={item} style={{ width }} />}
+      renderItem={({ item }) => (
+        <TournamentCard isCompact hasArtwork={hasArtwork} tournament={item} style={{ width }} />
+      )}
       snapToInterval={width + spacing.md}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
