@@ -4,19 +4,17 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"sideout/api"
 	"sideout/internal/apptest"
 )
 
 // readEveryResource returns the body of each GET operation in the OpenAPI file, by path.
 func readEveryResource(t *testing.T, user *apptest.User, pathParameters *strings.Replacer) map[string]string {
 	t.Helper()
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
+	document, err := apptest.LoadDocument()
 	require.NoError(t, err)
 	query := "?q=Bagno&lat=44.07&lng=12.58&deviceId=" + uuid.NewString()
 
